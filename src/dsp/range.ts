@@ -1,0 +1,8 @@
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

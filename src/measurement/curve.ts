@@ -1,0 +1,64 @@
+import { convertDbToPower, convertPowerToDb } from '../dsp/decibels';
+
+export interface Band {
+  /** Exact base-10 center, such as 19.95 for the band labelled 20. */
+  centerHz: number;
+  /** The label's value. */
+  nominalHz: number;
+  lowerHz: number;
+  upperHz: number;
+  /** True when the Nyquist frequency lies inside the band. */
+  isPartial: boolean;
+}
+
+export type FrequencyGrid =
+  /** Bins 0…fftSize/2. */
+  | { kind: 'fft'; fftSize: number; sampleRateHz: number }
+  | { kind: 'bands'; bands: readonly Band[] }
+  /** Arbitrary ascending frequencies, as in an imported file. */
+  | { kind: 'points'; frequenciesHz: readonly number[] };
+
+/**
+ * Levels over frequency: live data, hold, references, targets and differences alike.
+ * Level i is 10·log10(powers[i]) + offsetDb. Powers are kept linear so that drawing takes one
+ * logarithm per pixel column instead of one per bin, and a shift in level copies nothing.
+ */
+export interface Curve {
+  grid: FrequencyGrid;
+  powers: Float32Array;
+  offsetDb: number;
+}
+
+export function createCurveFromLevels(grid: FrequencyGrid, levelsDb: readonly number[]): Curve {
+  return { grid, powers: Float32Array.from(levelsDb, convertDbToPower), offsetDb: 0 };
+}
+
+export function copyCurve(curve: Curve): Curve {
+  return { ...curve, powers: curve.powers.slice() };
+}
+
+export function getFrequencyHz(grid: FrequencyGrid, index: number): number {
+  switch (grid.kind) {
+    case 'fft':
+      return (index * grid.sampleRateHz) / grid.fftSize;
+    case 'bands':
+      return grid.bands[index].centerHz;
+    case 'points':
+      return grid.frequenciesHz[index];
+  }
+}
+
+export function getLevelDb(curve: Curve, index: number): number {
+  return convertPowerToDb(curve.powers[index]) + curve.offsetDb;
+}
+
+export function listFrequenciesHz(curve: Curve): number[] {
+  return Array.from(curve.powers, (_, index) => getFrequencyHz(curve.grid, index));
+}
+
+export function listLevelsDb(curve: Curve): number[] {
+  return Array.from(curve.powers, (_, index) => getLevelDb(curve, index));
+}
+
+/** The engine's live curves: the latest frame, the displayed average, and the peak hold. */
+export type LiveCurveKind = 'current' | 'averaged' | 'hold';
