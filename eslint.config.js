@@ -18,7 +18,7 @@ const LAYERS = [
   'platform',
 ];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
-const ADAPTER_FILES = ['src/platform/{web,phone}/**'];
+const ADAPTER_FILES = ['src/platform/{web,phone,common}/**'];
 const HOST_GLOBALS = [
   'window',
   'document',
@@ -37,7 +37,7 @@ const HOST_GLOBALS = [
 ];
 
 const OUTSIDE_IMPORTS = {
-  regex: '^node:|^(\\.\\./)+(test|dev|tools|bench)/|/platform/(web|phone)(/|$)',
+  regex: '^node:|^(\\.\\./)+(test|dev|tools|bench)/|/platform/(web|phone|common)(/|$)',
   message: 'Shared code imports no Node module, stand-in, tool or platform adapter.',
 };
 const REACT_IMPORTS = {

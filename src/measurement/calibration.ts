@@ -6,6 +6,8 @@ export interface Calibration {
   points: readonly ResponsePoint[];
   /** dB SPL at 0 dBFS. Null keeps the readings relative. */
   sensitivityDb: number | null;
+  /** True when `sensitivityDb` is a prefilled value that the user has not matched or typed. */
+  isEstimated?: boolean;
 }
 
 export const NO_CALIBRATION: Calibration = { points: [], sensitivityDb: null };

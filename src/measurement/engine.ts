@@ -30,8 +30,8 @@ export class Engine {
   readonly events: EngineEvents;
   /** The input of any further `BandAnalyzer`, which then processes on each `block` event. */
   readonly stageBank: StageBank;
-  /** Set while the caller catches up with a backlog: the hold then skips the trace's subframes. */
-  isCatchingUp = false;
+  /** Set by a caller that cannot keep up with the input: the hold then skips subframes. */
+  isOverloaded = false;
   private readonly history: SampleHistory;
   private readonly squaredHistory = new SampleHistory(Math.max(...FFT_SIZES));
   private readonly detector: Detector;
@@ -67,6 +67,11 @@ export class Engine {
   /** True once every bin or band of the current mode has been measured. */
   get isCurveComplete(): boolean {
     return (this.bands ?? this.trace).isComplete;
+  }
+
+  /** True once the FFT behind the peak has had a full window. */
+  get hasTraceFrame(): boolean {
+    return this.trace.isComplete;
   }
 
   applySettings(settings: EngineSettings): void {
@@ -202,7 +207,7 @@ export class Engine {
   private processTrace(): void {
     const { trace } = this;
     const isHolding = trace.isVisible && this.settings.peakHold;
-    const isHoldingSubframes = isHolding && !this.isCatchingUp;
+    const isHoldingSubframes = isHolding && !this.isOverloaded;
     if (isHoldingSubframes) trace.holdSubframes();
     while (trace.readNextFrame()) {
       this.check.addFrame(trace.frame);

@@ -12,6 +12,8 @@ export interface Device {
   /** Reports leaving and returning to the app. A permission prompt is not `background`. */
   subscribeToAppState(listener: (state: AppState) => void): Unsubscribe;
   setKeepAwake(isEnabled: boolean): void;
+  /** Tells a browser's screen reader which language the page is in. */
+  setInterfaceLanguage?(language: string): void;
   vibrate(): void;
   createUuid(): string;
   /** Opens the app's page in the system settings. Null in a browser, which has no such link. */

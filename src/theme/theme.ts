@@ -66,6 +66,12 @@ const light: Theme = {
 
 export const THEMES = { dark, light };
 
+/** `color` is a token's name or a hex color. One of the dark `traces` maps to the same hue. */
+export function getTraceColor(theme: Theme, color: string): string {
+  if (color === 'accent' || color === 'text' || color === 'muted') return theme[color];
+  return theme.traces[dark.traces.indexOf(color)] ?? color;
+}
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { sm: 8, md: 12, lg: 16 } as const;
 export const FONT_FAMILY = {
@@ -75,3 +81,5 @@ export const FONT_FAMILY = {
 export const MIN_TOUCH_SIZE = 44;
 /** Widest column of a list or a form, in points. */
 export const MAX_CONTENT_WIDTH = 640;
+
+export type ColorToken = Exclude<keyof Theme, 'isDark' | 'traces'>;

@@ -1,0 +1,42 @@
+export const en = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  save: 'Save',
+  start: 'Start',
+  stop: 'Stop',
+  resume: 'Resume',
+  discard: {
+    question: 'Discard what you entered?',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
+  field: {
+    toggleSign: 'Change the sign of {{label}}',
+    outOfRange: 'Enter a number from {{min}} to {{max}}.',
+  },
+  tabs: {
+    index: 'Analyzer',
+    references: 'References',
+    generator: 'Generator',
+    tools: 'Tools',
+    settings: 'Settings',
+  },
+  modes: {
+    fft: 'FFT',
+    oct1: '1/1 oct',
+    oct3: '1/3 oct',
+    oct6: '1/6 oct',
+  },
+  readings: {
+    level: 'Level',
+    peak: 'Peak',
+    max: 'Max',
+    leq: 'Leq',
+    note: 'Note',
+  },
+  estimated: 'est.',
+  clipped: 'Clip',
+  microphone: 'Microphone',
+};
