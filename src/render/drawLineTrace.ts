@@ -1,0 +1,41 @@
+import { getTraceColor } from '../theme/theme';
+import { computeColumnLevelsDb, getColumnLayout } from './columns';
+import type { Point } from './geometry';
+import type { Painter } from './painter';
+import { drawPolyline, fillArea } from './paths';
+import { getLevelY, type PlotFrame, type PlotTrace } from './scene';
+import { getToleranceHeight, LINE_WIDTHS, TOLERANCE_OPACITY } from './traceStyles';
+
+function createPoints(frame: PlotFrame, { curve }: PlotTrace): Point[] {
+  const layout = getColumnLayout(curve, frame.frequencyAxis, frame.area.width);
+  const levelsDb = computeColumnLevelsDb(curve, layout);
+  return Array.from(layout.positions, (position, index) => ({
+    x: frame.area.x + position,
+    y: getLevelY(frame, levelsDb[index]),
+  }));
+}
+
+/** Draws a trace whose values are FFT bins or arbitrary points. */
+export function drawLineTrace(painter: Painter, frame: PlotFrame, trace: PlotTrace): void {
+  const { area } = frame;
+  const color = getTraceColor(painter.theme, trace.color);
+  const points = createPoints(frame, trace);
+  if (points.length < 2) return;
+  if (trace.style === 'tolerance') {
+    const height = getToleranceHeight(frame);
+    const upperEdge = points.map(({ x, y }) => ({ x, y: y - height / 2 }));
+    fillArea(
+      painter,
+      upperEdge,
+      ({ y }) => y + height,
+      painter.getFillPaint(color, TOLERANCE_OPACITY),
+    );
+    return;
+  }
+  if (trace.style === 'live') {
+    painter.drawWithGradient(area, [`${color}70`, `${color}14`], (paint) =>
+      fillArea(painter, points, ({ y }) => Math.max(y, area.y + area.height), paint),
+    );
+  }
+  drawPolyline(painter, points, color, LINE_WIDTHS[trace.style]);
+}

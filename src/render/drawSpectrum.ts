@@ -1,0 +1,64 @@
+import { readCursor } from './cursorReading';
+import { drawAxes } from './drawAxes';
+import { drawBandTrace } from './drawBandTrace';
+import { drawCursorLabel, drawDashedVerticalLine } from './drawCursor';
+import { drawLineTrace } from './drawLineTrace';
+import type { Rect } from './geometry';
+import type { Painter } from './painter';
+import { drawCachedLayer } from './pictures';
+import {
+  getFrequencyX,
+  getPlotArea,
+  type PlotFrame,
+  type PlotTrace,
+  type SpectrumScene,
+} from './scene';
+
+/** Leaves room for the legend that the screen lays over the top of the plot. */
+const CURSOR_LABEL_OFFSET = 42;
+const DRAWING_ORDER = ['tolerance', 'hold', 'live', 'line'] as const;
+
+function drawTrace(painter: Painter, frame: PlotFrame, trace: PlotTrace): void {
+  const { grid } = trace.curve;
+  if (grid.kind === 'bands') drawBandTrace(painter, frame, trace, grid.bands);
+  else drawLineTrace(painter, frame, trace);
+}
+
+function drawCursor(painter: Painter, frame: PlotFrame, scene: SpectrumScene): void {
+  const { area, frequencyAxis } = frame;
+  const reading = readCursor(scene, painter.locale);
+  if (
+    !reading ||
+    reading.frequencyHz < frequencyAxis.min ||
+    reading.frequencyHz > frequencyAxis.max
+  )
+    return;
+  const x = getFrequencyX(frame, reading.frequencyHz);
+  drawDashedVerticalLine(painter, area, x, painter.theme.text);
+  drawCursorLabel(painter, area, { x, y: area.y + CURSOR_LABEL_OFFSET }, reading.lines);
+}
+
+/** Draws the axes, traces and cursor. Returns the frame, for anything that is drawn on top. */
+export function drawSpectrum(painter: Painter, bounds: Rect, scene: SpectrumScene): PlotFrame {
+  const { frequencyAxis, levelAxis, bands } = scene;
+  const frame: PlotFrame = { area: getPlotArea(bounds), frequencyAxis, levelAxis };
+  const view = [frequencyAxis, levelAxis, bounds.x, bounds.y, bounds.width, bounds.height];
+
+  drawCachedLayer(painter, 'axes', [...view, bands], (layer) => drawAxes(layer, frame, bands));
+  painter.drawClipped(frame.area, () => {
+    for (const trace of DRAWING_ORDER.flatMap((style) =>
+      scene.traces.filter((trace) => trace.style === style),
+    )) {
+      if (trace.style === 'live' || trace.style === 'hold') {
+        drawTrace(painter, frame, trace);
+      } else {
+        const dependencies = [...view, trace.curve, trace.color, trace.style, trace.fadedBands];
+        drawCachedLayer(painter, `trace-${trace.id}`, dependencies, (layer) =>
+          drawTrace(layer, frame, trace),
+        );
+      }
+    }
+  });
+  drawCursor(painter, frame, scene);
+  return frame;
+}

@@ -1,0 +1,12 @@
+/** All coordinates are in points, with y downward. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Point, Size {}

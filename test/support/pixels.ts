@@ -1,0 +1,19 @@
+import { createLocale } from '../../src/i18n/locale';
+import { OffscreenCanvas } from '../../src/render/offscreenCanvas';
+import { THEMES } from '../../src/theme/theme';
+
+/** Renders `drawing` at one pixel per point. The result returns [red, green, blue] at a position. */
+export function renderPixels(graphics, size, drawing) {
+  const canvas = new OffscreenCanvas(size, 1, {
+    graphics,
+    theme: THEMES.dark,
+    locale: createLocale('en'),
+  });
+  canvas.draw(drawing);
+  const pixels = canvas.readRgbaPixels();
+  canvas.dispose();
+  return function getPixel(x, y) {
+    const offset = 4 * (Math.floor(y) * size.width + Math.floor(x));
+    return [...pixels.subarray(offset, offset + 3)];
+  };
+}
