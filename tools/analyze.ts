@@ -1,0 +1,48 @@
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { WINDOW_NAMES } from '../src/dsp/windows';
+import { NO_CALIBRATION } from '../src/measurement/calibration';
+import { DEFAULT_ENGINE_SETTINGS, FFT_SIZES, MODES, WEIGHTINGS } from '../src/measurement/settings';
+import { analyzeRecording } from './analyzeRecording';
+import { parseChoice, runCommand } from './commandLine';
+import { decodeWav } from './decodeWav';
+
+const USAGE =
+  'usage: analyze FILE.wav [--mode fft|oct1|oct3|oct6] [--weighting A|C|Z] [--fft-size N] [--window NAME] [--channel N]';
+
+function roundNumbers(_: string, value: unknown): unknown {
+  return typeof value === 'number' ? Number(value.toFixed(3)) : value;
+}
+
+void runCommand('analyze', () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      mode: { type: 'string', default: DEFAULT_ENGINE_SETTINGS.mode },
+      weighting: { type: 'string', default: DEFAULT_ENGINE_SETTINGS.weighting },
+      'fft-size': { type: 'string', default: String(DEFAULT_ENGINE_SETTINGS.fftSize) },
+      window: { type: 'string', default: DEFAULT_ENGINE_SETTINGS.window },
+      channel: { type: 'string' },
+    },
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
+  if (values.channel && !/^[1-9]\d*$/.test(values.channel))
+    throw new Error(`--channel must be an integer from 1; got "${values.channel}"`);
+  const settings = {
+    ...DEFAULT_ENGINE_SETTINGS,
+    mode: parseChoice('mode', values.mode, MODES),
+    weighting: parseChoice('weighting', values.weighting, WEIGHTINGS),
+    fftSize: parseChoice('fft-size', values['fft-size'], FFT_SIZES),
+    window: parseChoice('window', values.window.replace('-', ''), WINDOW_NAMES),
+  };
+
+  const recording = decodeWav(readFileSync(positionals[0]), Number(values.channel ?? 1));
+  const analysis = analyzeRecording(recording, settings, NO_CALIBRATION);
+  if (recording.channelCount > 1 && !values.channel) {
+    console.error(
+      `analyze: measured channel 1 of ${recording.channelCount}; --channel selects another`,
+    );
+  }
+  return JSON.stringify(analysis, roundNumbers);
+});
