@@ -1,0 +1,57 @@
+import { observer } from 'mobx-react-lite';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/theme';
+import { useLocale, useStores } from '../../ui/appContext';
+import { HiddenHeading } from '../../ui/HiddenHeading';
+import { MicrophoneBanner } from '../../ui/readouts/MicrophoneBanner';
+import { useWindowLayout } from '../../ui/useLayout';
+import { WhileFocused } from '../../ui/WhileFocused';
+import { AnalyzerActions } from './AnalyzerActions';
+import { AnalyzerHeader } from './AnalyzerHeader';
+import { AnalyzerPlot } from './AnalyzerPlot';
+import { PlotOverlay } from './PlotOverlay';
+import { ViewChips } from './ViewChips';
+
+export const AnalyzerScreen = observer(function AnalyzerScreen() {
+  const { isFullScreen } = useStores().plot;
+  const { t } = useLocale();
+  const { isWide, isShort } = useWindowLayout();
+  return (
+    <WhileFocused>
+      <View style={[styles.fill, isWide && styles.wide]}>
+        <View style={styles.fill}>
+          <HiddenHeading title={t('common.tabs.index')} />
+          <AnalyzerHeader />
+          <ScrollView style={styles.banner}>
+            <MicrophoneBanner />
+          </ScrollView>
+          <View style={styles.plot}>
+            <AnalyzerPlot />
+            <PlotOverlay />
+          </View>
+          {!isFullScreen && !isShort && (
+            <View style={styles.chips}>
+              <ViewChips />
+            </View>
+          )}
+        </View>
+        {!isFullScreen && <AnalyzerActions />}
+      </View>
+    </WhileFocused>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wide: { flexDirection: 'row' },
+  banner: { flexGrow: 0, marginHorizontal: SPACING.sm },
+  plot: { flex: 1, minHeight: 96 },
+  chips: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
+});

@@ -1,0 +1,41 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useLocale, useStores, useTheme } from '../../ui/appContext';
+import { SheetHost } from '../../ui/SheetHost';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+
+/** Keeps every screen inside the safe areas and above the keyboard. */
+export const RootLayout = observer(function RootLayout() {
+  const { settings, plot, platform } = useStores();
+  const theme = useTheme();
+  const { language } = useLocale();
+  useEffect(() => platform.device.setInterfaceLanguage?.(language), [platform, language]);
+
+  const background = { backgroundColor: theme.background };
+  return (
+    <GestureHandlerRootView style={[styles.fill, background]}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} hidden={plot.isFullScreen} />
+      <SheetHost>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <SafeAreaView style={styles.fill}>
+            <View role="main" style={styles.fill}>
+              {settings.values.isOnboarded ? (
+                <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
+              ) : (
+                <OnboardingScreen />
+              )}
+            </View>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </SheetHost>
+    </GestureHandlerRootView>
+  );
+});
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,31 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/theme';
+import { useLocale, useStores } from '../appContext';
+import { Badge } from '../Badge';
+import { COMPACT_FONT_SCALE, Text } from '../Text';
+
+/** The unit, the weighting and the clip flag of the live readings. */
+export const MeasurementBadges = observer(function MeasurementBadges() {
+  const { analysis, settings } = useStores();
+  const { t } = useLocale();
+  return (
+    <View style={styles.row}>
+      <Badge label={analysis.unit} testID="badge-unit" />
+      {analysis.calibration.isEstimated && (
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {t('common.estimated')}
+        </Text>
+      )}
+      <Badge label={settings.values.weighting} testID="badge-weighting" />
+      {analysis.readings.isClipped && (
+        <Badge tone="alert" label={t('common.clipped')} testID="badge-clip" />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});
