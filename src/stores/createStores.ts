@@ -1,12 +1,18 @@
 import type { Platform } from '../platform/platform';
+import { FileExporter } from '../storage/fileExport';
 import { SETTINGS_FORMAT, SETTINGS_KEY } from '../storage/settingsFormat';
 import { openSingleDocument } from '../storage/singleDocument';
 import { AnalysisStore } from './analysisStore';
+import { CalibrationStore } from './calibrationStore';
+import { ExportStore } from './exportStore';
+import { GeneratorStore } from './generatorStore';
 import { InputStore } from './inputStore';
 import { MicrophoneStore } from './microphoneStore';
 import { NoticeStore } from './noticeStore';
 import { PlotStore } from './plotStore';
+import { ReferenceStore } from './referenceStore';
 import { SettingsStore } from './settingsStore';
+import { SpectrogramStore } from './spectrogramStore';
 
 export interface Stores {
   platform: Platform;
@@ -15,7 +21,12 @@ export interface Stores {
   inputs: InputStore;
   microphone: MicrophoneStore;
   analysis: AnalysisStore;
+  calibrations: CalibrationStore;
+  references: ReferenceStore;
+  generator: GeneratorStore;
   plot: PlotStore;
+  spectrogram: SpectrogramStore;
+  exporting: ExportStore;
 }
 
 /** Waits only for the settings. Other stored data loads behind the first screen. */
@@ -30,7 +41,15 @@ export async function createStores(platform: Platform): Promise<Stores> {
   const inputs = new InputStore({ platform, settings });
   const microphone = new MicrophoneStore({ platform, settings, inputs });
   const analysis = new AnalysisStore({ settings, microphone });
-  const core = { platform, notices, settings, inputs, microphone, analysis };
-  const plot = new PlotStore({ ...core, getOverlays: () => [] });
-  return { ...core, plot };
+  const exporter = new FileExporter(platform.files);
+  const core = { platform, notices, settings, inputs, microphone, analysis, exporter };
+
+  const calibrations = new CalibrationStore(core);
+  const references = new ReferenceStore(core);
+  const generator = new GeneratorStore(core);
+  const plot = new PlotStore({ ...core, getOverlays: () => references.overlays });
+  const spectrogram = new SpectrogramStore(core);
+  const views = { analyzer: plot, spectrogram };
+  const exporting = new ExportStore({ ...core, views });
+  return { ...core, calibrations, references, generator, plot, spectrogram, exporting };
 }

@@ -3,8 +3,11 @@ import { compareShallow, makeAutoObservable, reaction } from 'mobx';
 import { findHighestIndex, getFrequencyHz, getLevelDb } from '../measurement/curve';
 import { SILENCE_POWER } from '../measurement/readings';
 import { getAxisValue } from '../render/axis';
+import { drawSpectrum } from '../render/drawSpectrum';
+import type { Drawing } from '../render/painter';
 import type { LegendItem, PlotTrace, SpectrumScene } from '../render/scene';
 import type { AnalysisStore } from './analysisStore';
+import type { LiveView } from './liveView';
 import type { MicrophoneStore } from './microphoneStore';
 import type { SettingsStore } from './settingsStore';
 import { ViewportStore } from './viewportStore';
@@ -28,7 +31,8 @@ interface Dependencies {
 }
 
 /** What the Analyzer's plot shows. */
-export class PlotStore {
+export class PlotStore implements LiveView {
+  readonly drawing: Drawing = (painter, bounds) => drawSpectrum(painter, bounds, this.getScene());
   readonly viewport: ViewportStore;
   cursorHz: number | null = null;
   isFullScreen = false;
@@ -41,7 +45,11 @@ export class PlotStore {
     const { settings, microphone, analysis } = dependencies;
     this.dependencies = dependencies;
     this.viewport = new ViewportStore(dependencies);
-    makeAutoObservable<this, 'dependencies'>(this, { dependencies: false, viewport: false });
+    makeAutoObservable<this, 'dependencies'>(this, {
+      dependencies: false,
+      viewport: false,
+      drawing: false,
+    });
     microphone.events.on('opened', () => this.requestAutoFit());
     reaction(
       () => [settings.values.mode, analysis.calibration.sensitivityDb],
@@ -56,6 +64,15 @@ export class PlotStore {
 
   get legend(): LegendEntry[] {
     return [...this.liveEntries, ...this.overlays];
+  }
+
+  get visibleLegend(): LegendItem[] {
+    return this.legend.filter((entry) => entry.isVisible);
+  }
+
+  get hasContent(): boolean {
+    const hasLiveCurve = this.dependencies.analysis.isCurveComplete;
+    return (hasLiveCurve ? this.legend : this.overlays).some((entry) => entry.isVisible);
   }
 
   get canFit(): boolean {

@@ -47,7 +47,7 @@ export function ActionButton({
       <Text
         variant="caption"
         color={contentColor}
-        isBold={isPrimary}
+        isBold={isPrimary || color === 'accent'}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -40,5 +40,6 @@ export const de: typeof en = {
   },
   estimated: 'gesch.',
   clipped: 'Clip',
+  spectrogram: 'Spektrogramm',
   microphone: 'Mikrofon',
 };

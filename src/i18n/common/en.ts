@@ -38,5 +38,6 @@ export const en = {
   },
   estimated: 'est.',
   clipped: 'Clip',
+  spectrogram: 'Spectrogram',
   microphone: 'Microphone',
 };

@@ -40,5 +40,6 @@ export const fr: typeof en = {
   },
   estimated: 'est.',
   clipped: 'Écrêté',
+  spectrogram: 'Spectrogramme',
   microphone: 'Microphone',
 };

@@ -40,5 +40,6 @@ export const ko: typeof en = {
   },
   estimated: '추정',
   clipped: '클립',
+  spectrogram: '스펙트로그램',
   microphone: '마이크',
 };

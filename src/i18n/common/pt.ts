@@ -40,5 +40,6 @@ export const pt: typeof en = {
   },
   estimated: 'est.',
   clipped: 'Clip',
+  spectrogram: 'Espectrograma',
   microphone: 'Microfone',
 };

@@ -11,6 +11,12 @@ export const de: typeof en = {
     newerVersion:
       'Die Einstellungen stammen aus einer neueren App-Version, daher gelten die Standardwerte. Nach einem Update sind sie wieder da.',
   },
+  unreadable: {
+    damaged:
+      'Beschädigte und nicht angezeigte Einträge: {{itemCount}}. Ihre Dateien bleiben unverändert.',
+    newerVersion:
+      'Einträge aus einer neueren App-Version: {{itemCount}}. Zum Öffnen bitte die App aktualisieren.',
+  },
   screenFailed: {
     title: 'Diese Ansicht funktioniert gerade nicht',
     message: 'Die gespeicherten Daten sind sicher.',

@@ -7,6 +7,12 @@ export const en = {
     newerVersion:
       'Your settings come from a newer version of the app, so the defaults apply. Update the app to get them back.',
   },
+  unreadable: {
+    damaged:
+      'Saved items that are damaged and not shown: {{itemCount}}. Their files are untouched.',
+    newerVersion:
+      'Saved items from a newer version of the app: {{itemCount}}. Update the app to open them.',
+  },
   screenFailed: {
     title: 'This screen stopped working',
     message: 'Your saved data is safe.',

@@ -10,6 +10,11 @@ export const fr: typeof en = {
     newerVersion:
       'Vos réglages viennent d’une version plus récente : les valeurs par défaut s’appliquent. Mettez l’app à jour pour les retrouver.',
   },
+  unreadable: {
+    damaged: 'Éléments endommagés et non affichés : {{itemCount}}. Leurs fichiers restent intacts.',
+    newerVersion:
+      'Éléments d’une version plus récente : {{itemCount}}. Mettez l’app à jour pour les ouvrir.',
+  },
   screenFailed: {
     title: 'Cet écran ne fonctionne plus',
     message: 'Vos données enregistrées sont intactes.',

@@ -9,6 +9,11 @@ export const ko: typeof en = {
     newerVersion:
       '더 새로운 버전에서 저장한 설정이라 기본값을 사용합니다. 앱을 업데이트하면 복원됩니다.',
   },
+  unreadable: {
+    damaged: '손상되어 표시할 수 없는 항목이 {{itemCount}}개 있습니다. 파일은 그대로 둡니다.',
+    newerVersion:
+      '더 새로운 버전에서 저장한 항목이 {{itemCount}}개 있습니다. 열려면 앱을 업데이트하세요.',
+  },
   screenFailed: {
     title: '이 화면에 문제가 생겼습니다',
     message: '저장된 데이터는 안전합니다.',

@@ -10,6 +10,11 @@ export const pt: typeof en = {
     newerVersion:
       'Seus ajustes são de uma versão mais nova, então valem os padrões. Atualize o app para recuperá-los.',
   },
+  unreadable: {
+    damaged: 'Itens danificados e não exibidos: {{itemCount}}. Os arquivos não foram alterados.',
+    newerVersion:
+      'Itens de uma versão mais nova do app: {{itemCount}}. Atualize o app para abri-los.',
+  },
   screenFailed: {
     title: 'Esta tela parou de funcionar',
     message: 'Seus dados salvos estão seguros.',

@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 
@@ -7,8 +8,13 @@ import { StartStopButton } from '../../ui/readouts/StartStopButton';
 import { Sheet } from '../../ui/Sheet';
 import { useSheet } from '../../ui/SheetHost';
 import { useWindowLayout } from '../../ui/useLayout';
+import { ExportButton } from '../export/ExportButton';
+import { GeneratorButton } from '../generator/GeneratorButton';
+import { FreezeButton } from '../references/FreezeButton';
+import { MoreSheet } from './MoreSheet';
 import { ViewChips } from './ViewChips';
 
+/** A phone in landscape has room for five buttons, so the others move into two sheets. */
 export function AnalyzerActions(): ReactNode {
   const { t } = useLocale();
   const { openSheet } = useSheet();
@@ -27,7 +33,21 @@ export function AnalyzerActions(): ReactNode {
           onPress={() => openSheet(viewSheet)}
         />
       )}
+      <GeneratorButton />
+      {!isShort && <FreezeButton />}
       <StartStopButton />
+      {isShort ? (
+        <>
+          <FreezeButton />
+          <ActionButton
+            icon={Ellipsis}
+            label={t('analyzer.more')}
+            onPress={() => openSheet(<MoreSheet />)}
+          />
+        </>
+      ) : (
+        <ExportButton view="analyzer" />
+      )}
     </ActionBar>
   );
 }

@@ -2,13 +2,16 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/theme';
+import { useStores } from '../../ui/appContext';
 import { MeasurementBadges } from '../../ui/readouts/MeasurementBadges';
 import { useWindowLayout } from '../../ui/useLayout';
 import { InputButton } from './InputButton';
 import { Readouts } from './Readouts';
+import { SpectrogramLink } from './SpectrogramLink';
 
 /** The status strip and the tiles. */
 export const AnalyzerHeader = observer(function AnalyzerHeader() {
+  const { isFullScreen } = useStores().plot;
   const { isWide } = useWindowLayout();
   if (isWide) {
     return (
@@ -26,6 +29,7 @@ export const AnalyzerHeader = observer(function AnalyzerHeader() {
       <View style={styles.statusStrip}>
         <InputButton />
         <MeasurementBadges />
+        {!isFullScreen && <SpectrogramLink />}
       </View>
       <Readouts />
     </View>
@@ -47,5 +51,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  statusColumn: { maxWidth: 170, alignItems: 'flex-end' },
+  statusColumn: { maxWidth: 170, alignItems: 'flex-end', marginVertical: -6 },
 });

@@ -1,9 +1,7 @@
 import { reaction } from 'mobx';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { describeSpectrum } from '../../render/describeSpectrum';
-import { drawSpectrum } from '../../render/drawSpectrum';
-import type { Drawing } from '../../render/painter';
 import { useLocale, useStores } from '../../ui/appContext';
 import type { PlotHandlers } from '../../ui/plot/plotHandlers';
 import { PlotView } from '../../ui/plot/PlotView';
@@ -24,10 +22,6 @@ export function AnalyzerPlot(): ReactNode {
     [plot, locale],
   );
 
-  const drawing = useCallback<Drawing>(
-    (painter, bounds) => drawSpectrum(painter, bounds, plot.getScene()),
-    [plot],
-  );
   const handlers = useMemo<PlotHandlers>(
     () => ({
       onTransform: (transform) => plot.viewport.applyTransform(transform),
@@ -36,5 +30,5 @@ export function AnalyzerPlot(): ReactNode {
     }),
     [plot],
   );
-  return <PlotView testID="plot" drawing={drawing} handlers={handlers} summary={summary} />;
+  return <PlotView testID="plot" drawing={plot.drawing} handlers={handlers} summary={summary} />;
 }

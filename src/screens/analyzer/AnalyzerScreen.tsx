@@ -6,11 +6,11 @@ import { useLocale, useStores } from '../../ui/appContext';
 import { HiddenHeading } from '../../ui/HiddenHeading';
 import { MicrophoneBanner } from '../../ui/readouts/MicrophoneBanner';
 import { useWindowLayout } from '../../ui/useLayout';
-import { WhileFocused } from '../../ui/WhileFocused';
 import { AnalyzerActions } from './AnalyzerActions';
 import { AnalyzerHeader } from './AnalyzerHeader';
 import { AnalyzerPlot } from './AnalyzerPlot';
 import { PlotOverlay } from './PlotOverlay';
+import { SpectrogramLink } from './SpectrogramLink';
 import { ViewChips } from './ViewChips';
 
 export const AnalyzerScreen = observer(function AnalyzerScreen() {
@@ -18,27 +18,28 @@ export const AnalyzerScreen = observer(function AnalyzerScreen() {
   const { t } = useLocale();
   const { isWide, isShort } = useWindowLayout();
   return (
-    <WhileFocused>
-      <View style={[styles.fill, isWide && styles.wide]}>
-        <View style={styles.fill}>
-          <HiddenHeading title={t('common.tabs.index')} />
-          <AnalyzerHeader />
-          <ScrollView style={styles.banner}>
-            <MicrophoneBanner />
-          </ScrollView>
-          <View style={styles.plot}>
-            <AnalyzerPlot />
-            <PlotOverlay />
-          </View>
-          {!isFullScreen && !isShort && (
-            <View style={styles.chips}>
+    <View style={[styles.fill, isWide && styles.wide]}>
+      <View style={styles.fill}>
+        <HiddenHeading title={t('common.tabs.index')} />
+        <AnalyzerHeader />
+        <ScrollView style={styles.banner}>
+          <MicrophoneBanner />
+        </ScrollView>
+        <View style={styles.plot}>
+          <AnalyzerPlot />
+          <PlotOverlay />
+        </View>
+        {!isFullScreen && !isShort && (
+          <View style={styles.chips}>
+            <View style={styles.fill}>
               <ViewChips />
             </View>
-          )}
-        </View>
-        {!isFullScreen && <AnalyzerActions />}
+            {isWide && <SpectrogramLink />}
+          </View>
+        )}
       </View>
-    </WhileFocused>
+      {!isFullScreen && <AnalyzerActions />}
+    </View>
   );
 });
 
@@ -48,6 +49,8 @@ const styles = StyleSheet.create({
   banner: { flexGrow: 0, marginHorizontal: SPACING.sm },
   plot: { flex: 1, minHeight: 96 },
   chips: {
+    flexDirection: 'row',
+    gap: SPACING.lg,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',

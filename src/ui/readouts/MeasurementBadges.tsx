@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { SPACING } from '../../theme/theme';
 import { useLocale, useStores } from '../appContext';
 import { Badge } from '../Badge';
 import { COMPACT_FONT_SCALE, Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 /** The unit, the weighting and the clip flag of the live readings. */
 export const MeasurementBadges = observer(function MeasurementBadges() {
@@ -12,7 +14,12 @@ export const MeasurementBadges = observer(function MeasurementBadges() {
   const { t } = useLocale();
   return (
     <View style={styles.row}>
-      <Badge label={analysis.unit} testID="badge-unit" />
+      <Touchable
+        aria-label={`${t('tools.calibration.title')}: ${analysis.unit}`}
+        onPress={() => router.navigate('/calibration')}
+      >
+        <Badge label={analysis.unit} testID="badge-unit" />
+      </Touchable>
       {analysis.calibration.isEstimated && (
         <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('common.estimated')}

@@ -1,0 +1,2 @@
+export { SpectrogramScreen as default } from '../screens/spectrogram/SpectrogramScreen';
+export { ErrorScreen as ErrorBoundary } from '../screens/shell/ErrorScreen';

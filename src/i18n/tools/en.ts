@@ -1,0 +1,6 @@
+export const en = {
+  calibration: {
+    title: 'Calibration',
+    detail: 'Load a microphone’s file and read dB SPL',
+  },
+};

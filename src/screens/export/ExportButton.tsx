@@ -1,0 +1,3 @@
+export function ExportButton(_: { view: 'analyzer' | 'spectrogram' }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GeneratorActivity(): null {
+  return null;
+}

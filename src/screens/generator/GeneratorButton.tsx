@@ -1,0 +1,3 @@
+export function GeneratorButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FreezeButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReferencesScreen(): null {
+  return null;
+}

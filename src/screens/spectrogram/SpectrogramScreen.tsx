@@ -1,0 +1,3 @@
+export function SpectrogramScreen(): null {
+  return null;
+}

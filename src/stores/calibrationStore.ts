@@ -1,0 +1,3 @@
+export class CalibrationStore {
+  constructor(readonly dependencies: object) {}
+}

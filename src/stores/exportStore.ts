@@ -1,0 +1,3 @@
+export class ExportStore {
+  constructor(readonly dependencies: object) {}
+}

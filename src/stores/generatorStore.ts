@@ -1,0 +1,3 @@
+export class GeneratorStore {
+  constructor(readonly dependencies: object) {}
+}

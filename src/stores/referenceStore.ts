@@ -1,0 +1,4 @@
+export class ReferenceStore {
+  readonly overlays = [];
+  constructor(readonly dependencies: object) {}
+}

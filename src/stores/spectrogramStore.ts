@@ -1,0 +1,6 @@
+export class SpectrogramStore {
+  readonly drawing = (): void => {};
+  readonly visibleLegend = [];
+  readonly hasContent = false;
+  constructor(readonly dependencies: object) {}
+}
