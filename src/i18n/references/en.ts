@@ -1,1 +1,41 @@
-export const en = {};
+export const en = {
+  freeze: 'Freeze',
+  nothingToFreeze: 'Nothing to freeze yet',
+  saveTitle: 'Save as reference',
+  saved: '“{{name}}” saved',
+  defaultName: 'Reference {{number}}',
+  name: 'Name',
+  invalidName: 'Enter a name of 1 to {{maxLength}} characters.',
+  usage: '{{used}} of {{limit}}',
+  loading: 'Loading…',
+  empty: 'Freeze a measurement to compare later.',
+  openAnalyzer: 'Open the Analyzer',
+  differentMode: 'different mode',
+  shapeOnly: 'shape only',
+  corrected: 'with mic correction',
+  uncorrected: 'no mic correction',
+  show: 'Show {{name}}',
+  actions: 'Actions for {{name}}',
+  rename: 'Rename',
+  exportCsv: 'Export CSV',
+  delete: {
+    title: 'Delete “{{name}}”?',
+    message: 'A deleted reference cannot be restored.',
+  },
+  limit: {
+    title: 'Delete a reference first',
+    message:
+      'You can keep {{limit}} references. Your new measurement waits here while you delete one.',
+  },
+  color: 'Colour',
+  colors: {
+    orange: 'Orange',
+    violet: 'Violet',
+    blue: 'Blue',
+    pink: 'Pink',
+    green: 'Green',
+    yellow: 'Yellow',
+    brown: 'Brown',
+    grey: 'Grey',
+  },
+};
