@@ -8,7 +8,7 @@ const TIMER_INTERVAL_MS = 10;
 export function replayWav(
   wavBytes: Uint8Array,
   input: AudioDevice,
-  listener: CaptureListener,
+  listener: Pick<CaptureListener, 'onSamples'>,
 ): CaptureSession {
   const { samples, sampleRateHz } = decodeWav(wavBytes, 1);
   const block = new Float32Array(BLOCK_SIZE);
