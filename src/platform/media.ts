@@ -8,6 +8,11 @@ export interface ClipOptions {
   framesPerSecond: number;
   videoBitsPerSecond: number;
   sampleRateHz: number;
+  /**
+   * Called once if the system completed the file early, as iOS does when the app resigns active.
+   * The caller then calls `finish`.
+   */
+  onFinishedBySystem?(): void;
 }
 
 /** Writes one MP4 file. Time zero is the first sample passed to `addAudio`. */
