@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createRealTransform, getPowerTransform } from './fft';
+import { createRealTransform, createPowerTransform } from './fft';
 import { createRandom } from './random';
 
 function createNoise(length) {
@@ -55,7 +55,7 @@ test.each([1024, 2048, 4096, 8192, 16384, 32768, 65536])(
       (_, index) => samples[offset + index] * Math.sin((Math.PI * index) / size) ** 2,
     );
     const powers = new Float32Array(size / 2 + 1);
-    getPowerTransform('hann', size)(samples, offset, powers);
+    createPowerTransform('hann', size)(samples, offset, powers);
     const ratios = listTestBins(size).map((bin) => {
       const { real, imaginary } = computeDftBin(windowed, bin);
       return powers[bin] / ((4 * (real ** 2 + imaginary ** 2)) / (size / 2) ** 2);

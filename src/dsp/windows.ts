@@ -8,21 +8,30 @@ const COSINE_COEFFICIENTS: Record<WindowName, readonly number[]> = {
   blackman: [0.42, 0.5, 0.08],
 };
 
-/** Periodic window scaled to Σw = 2, so that |X|² of a full-scale sine on a bin is 1. */
-export function createWindow(name: WindowName, size: number): Float32Array {
-  const coefficients = COSINE_COEFFICIENTS[name];
-  const scale = 2 / (size * coefficients[0]);
+function createWindow(name: WindowName, size: number): Float32Array {
+  const [a0, a1, a2 = 0, a3 = 0, a4 = 0] = COSINE_COEFFICIENTS[name];
+  const scale = 2 / (size * a0);
   const centerIndex = size / 2;
   const values = new Float32Array(size);
   for (let distance = 0; distance <= centerIndex; distance++) {
-    const phase = (2 * Math.PI * distance) / size;
-    let sum = coefficients[0];
-    for (let order = 1; order < coefficients.length; order++) {
-      sum += coefficients[order] * Math.cos(order * phase);
-    }
-    values[centerIndex - distance] = sum * scale;
-    values[(centerIndex + distance) % size] = sum * scale;
+    const cos1 = Math.cos((Math.PI * distance) / centerIndex);
+    const cos2 = 2 * cos1 * cos1 - 1;
+    const cos3 = 2 * cos1 * cos2 - cos1;
+    const cos4 = 2 * cos2 * cos2 - 1;
+    const value = scale * (a0 + a1 * cos1 + a2 * cos2 + a3 * cos3 + a4 * cos4);
+    values[centerIndex - distance] = value;
+    values[(centerIndex + distance) % size] = value;
   }
+  return values;
+}
+
+const windows = new Map<string, Float32Array>();
+
+/** Periodic window scaled to Σw = 2, so that |X|² of a full-scale sine on a bin is 1. Shared. */
+export function getWindow(name: WindowName, size: number): Float32Array {
+  const key = `${name}-${size}`;
+  const values = windows.get(key) ?? createWindow(name, size);
+  windows.set(key, values);
   return values;
 }
 

@@ -1,4 +1,4 @@
-import { getPowerTransform, type PowerTransform } from '../dsp/fft';
+import { createPowerTransform, type PowerTransform } from '../dsp/fft';
 import type { SampleHistory } from '../dsp/sampleHistory';
 import type { WindowName } from '../dsp/windows';
 
@@ -50,7 +50,7 @@ export class FrameReader implements SpectrumFrame {
     this.hopSamples = options.hopSamples;
     this.sampleRateHz = options.sampleRateHz;
     this.powers = new Float32Array(options.fftSize / 2 + 1);
-    this.transform = getPowerTransform(options.windowName, options.fftSize);
+    this.transform = createPowerTransform(options.windowName, options.fftSize);
     this.minEndIndex = history.endIndex + options.fftSize;
     if (options.firstFrame === 'oldestStored') this.minEndIndex -= history.retainedCount;
     if (options.firstFrame === 'latestStored') this.seekLatestFrame();

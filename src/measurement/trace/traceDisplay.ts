@@ -39,12 +39,15 @@ export class TraceDisplay {
     const totalWeight = weight * partialDecay + hopFraction;
     const sumScale = partialDecay / totalWeight;
     const newestScale = hopFraction / totalWeight;
+    const isSubframe = hopFraction > 0;
     const binCount = powers.length;
     let highestBin = firstPeakBin;
     let highestPower = 0;
     // One loop for all stages, because on Hermes array accesses dominate the cost.
     for (let bin = 0; bin < binCount; bin++) {
-      const power = (sums[bin] * sumScale + newestPowers[bin] * newestScale) * gains[bin];
+      let power = sums[bin] * sumScale;
+      if (isSubframe) power += newestPowers[bin] * newestScale;
+      power *= gains[bin];
       powers[bin] = power;
       if (power > holdPowers[bin]) holdPowers[bin] = power;
       if (power > highestPower && bin >= firstPeakBin && bin <= lastPeakBin) {
