@@ -1,8 +1,11 @@
+import { clampValue } from '../../dsp/range';
 import { getTraceColor } from '../../theme/theme';
 import type { Point, Size } from '../geometry';
 import type { Painter, TextStyle } from '../painter';
 import type { LegendItem } from '../scene';
 
+const FONT_SIZE = 12;
+const MIN_FONT_SIZE = 8;
 const ROW_HEIGHT = 18;
 const SWATCH_SIZE: Size = { width: 14, height: 3 };
 const LABEL_OFFSET = SWATCH_SIZE.width + 5;
@@ -13,6 +16,7 @@ const OVERFLOW_WIDTH = 40;
 /** Relative to the legend's top left corner. */
 interface PositionedEntry extends Point {
   text: string;
+  style: TextStyle;
   /** Null for the number of entries that do not fit. */
   color: string | null;
 }
@@ -22,8 +26,11 @@ interface LegendLayout {
   height: number;
 }
 
-function getLabelStyle(painter: Painter): TextStyle {
-  return { size: 12, color: painter.theme.text };
+/** A long label shrinks before it is truncated, because its end says how the curve was measured. */
+function getLabelStyle(painter: Painter, label: string, maxWidth: number): TextStyle {
+  const scale = maxWidth / painter.measureText(label, { size: FONT_SIZE });
+  const size = clampValue(Math.floor(scale * FONT_SIZE), MIN_FONT_SIZE, FONT_SIZE);
+  return { size, color: painter.theme.text };
 }
 
 /** Wraps `items` into rows. Those that exceed `maxSize` are counted in a last entry, "+12". */
@@ -32,13 +39,13 @@ export function layOutLegend(
   items: readonly LegendItem[],
   maxSize: Size,
 ): LegendLayout {
-  const style = getLabelStyle(painter);
   const maxTextWidth = maxSize.width - LABEL_OFFSET;
   const entries: PositionedEntry[] = [];
   let x = 0;
   let y = 0;
   const isLastRow = (): boolean => y + 2 * ROW_HEIGHT > maxSize.height;
   for (const { label, color } of items) {
+    const style = getLabelStyle(painter, label, maxTextWidth);
     const text = painter.truncateText(label, maxTextWidth, style);
     const width = LABEL_OFFSET + painter.measureText(text, style);
     if (x + width > maxSize.width && !isLastRow()) {
@@ -46,18 +53,17 @@ export function layOutLegend(
       y += ROW_HEIGHT;
     }
     if (x + width > maxSize.width - OVERFLOW_WIDTH && isLastRow()) {
-      entries.push({ x, y, text: `+${items.length - entries.length}`, color: null });
+      entries.push({ x, y, text: `+${items.length - entries.length}`, style, color: null });
       break;
     }
-    entries.push({ x, y, text, color });
+    entries.push({ x, y, text, style, color });
     x += width + ENTRY_GAP;
   }
   return { entries, height: entries.length > 0 ? y + ROW_HEIGHT : 0 };
 }
 
 export function drawLegend(painter: Painter, origin: Point, layout: LegendLayout): void {
-  const style = getLabelStyle(painter);
-  for (const { text, color, ...offset } of layout.entries) {
+  for (const { text, style, color, ...offset } of layout.entries) {
     const x = origin.x + offset.x;
     const y = origin.y + offset.y + ROW_HEIGHT / 2;
     if (color) {

@@ -51,13 +51,14 @@ function isShapeOnly(reference: Reference, view: ViewConditions): boolean {
 }
 
 function getShiftDb(reference: Reference, stored: Curve, view: ViewConditions): number {
-  const unitShiftDb = (view.calibration.sensitivityDb ?? 0) - (reference.sensitivityDb ?? 0);
+  const viewSensitivityDb = view.calibration.sensitivityDb ?? 0;
+  const unitShiftDb = viewSensitivityDb - (reference.sensitivityDb ?? 0);
   if (isSameInput(reference, view)) return unitShiftDb;
   if (!isShapeOnly(reference, view)) return 0;
   const liveMidrangeDb = view.getLiveMidrangeDb();
   if (liveMidrangeDb !== null) return liveMidrangeDb - getMidrangeDb(stored);
   if (reference.input) return unitShiftDb;
-  return unitShiftDb + DEFAULT_MIDRANGE_DBFS - getMidrangeDb(stored);
+  return viewSensitivityDb + DEFAULT_MIDRANGE_DBFS - getMidrangeDb(stored);
 }
 
 /** Returns the same object for as long as the shift is unchanged, so that its drawing is reused. */
