@@ -2,17 +2,31 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { WINDOW_NAMES } from '../src/dsp/windows';
-import { NO_CALIBRATION } from '../src/measurement/calibration';
+import { parseCalibrationFile } from '../src/formats/calibrationFile';
+import { SENSITIVITY_RANGE_DB } from '../src/formats/calibrationHeader';
+import type { Calibration } from '../src/measurement/calibration';
 import { DEFAULT_ENGINE_SETTINGS, FFT_SIZES, MODES, WEIGHTINGS } from '../src/measurement/settings';
 import { analyzeRecording } from './analyzeRecording';
-import { parseChoice, runCommand } from './commandLine';
+import { parseChoice, parseNumberOption, readCurveOption, runCommand } from './commandLine';
 import { decodeWav } from './decodeWav';
 
 const USAGE =
-  'usage: analyze FILE.wav [--mode fft|oct1|oct3|oct6] [--weighting A|C|Z] [--fft-size N] [--window NAME] [--channel N]';
+  'usage: analyze FILE.wav [--mode fft|oct1|oct3|oct6] [--weighting A|C|Z] [--fft-size N] [--window NAME] [--channel N] [--calibration FILE] [--sensitivity DB]';
 
 function roundNumbers(_: string, value: unknown): unknown {
   return typeof value === 'number' ? Number(value.toFixed(3)) : value;
+}
+
+/** A placeholder sensitivity, which the app would ask about, is not applied. */
+function loadCalibration(path?: string, sensitivityText?: string): Calibration {
+  const sensitivityDb =
+    sensitivityText === undefined
+      ? null
+      : parseNumberOption('sensitivity', sensitivityText, SENSITIVITY_RANGE_DB);
+  if (path === undefined) return { points: [], sensitivityDb };
+  const file = readCurveOption(path, parseCalibrationFile, 'Unrecognised calibration file');
+  if (sensitivityDb !== null || file.isPlaceholder) return { points: file.points, sensitivityDb };
+  return { points: file.points, sensitivityDb: file.sensitivityDb, isEstimated: true };
 }
 
 void runCommand('analyze', () => {
@@ -24,6 +38,8 @@ void runCommand('analyze', () => {
       'fft-size': { type: 'string', default: String(DEFAULT_ENGINE_SETTINGS.fftSize) },
       window: { type: 'string', default: DEFAULT_ENGINE_SETTINGS.window },
       channel: { type: 'string' },
+      calibration: { type: 'string' },
+      sensitivity: { type: 'string' },
     },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
@@ -37,8 +53,9 @@ void runCommand('analyze', () => {
     window: parseChoice('window', values.window.replace('-', ''), WINDOW_NAMES),
   };
 
+  const calibration = loadCalibration(values.calibration, values.sensitivity);
   const recording = decodeWav(readFileSync(positionals[0]), Number(values.channel ?? 1));
-  const analysis = analyzeRecording(recording, settings, NO_CALIBRATION);
+  const analysis = analyzeRecording(recording, settings, calibration);
   if (recording.channelCount > 1 && !values.channel) {
     console.error(
       `analyze: measured channel 1 of ${recording.channelCount}; --channel selects another`,

@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+
+import type { CalibrationDraft } from '../../stores/calibration/calibrationDraft';
+import { useLocale, useStores } from '../../ui/appContext';
+import { Sheet } from '../../ui/Sheet';
+import { useSheet } from '../../ui/SheetHost';
+import { DraftForm } from './DraftForm';
+import { MatchForm } from './MatchForm';
+import { PlaceholderQuestion } from './PlaceholderQuestion';
+
+export type DraftStep = 'form' | 'question' | 'match';
+
+interface DraftSheetProps {
+  draft: CalibrationDraft;
+  firstStep: DraftStep;
+}
+
+/** Leads from a draft to a saved calibration. */
+export const DraftSheet = observer(function DraftSheet({ draft, firstStep }: DraftSheetProps) {
+  const { calibrations } = useStores();
+  const { t } = useLocale();
+  const { closeSheet } = useSheet();
+  const [step, setStep] = useState(firstStep);
+
+  async function saveDraft(): Promise<void> {
+    if (draft.needsConfirmation) setStep('question');
+    else if (await calibrations.saveDraft(draft)) closeSheet();
+  }
+
+  const stepProps = { draft, onSave: () => void saveDraft(), onMatch: () => setStep('match') };
+  return (
+    <Sheet key={step} title={t(`calibration.${step}.title`)} hasUnsavedInput={draft.isEdited}>
+      {step === 'form' && <DraftForm {...stepProps} />}
+      {step === 'question' && <PlaceholderQuestion {...stepProps} />}
+      {step === 'match' && (
+        <MatchForm draft={draft} onBack={firstStep === 'form' ? () => setStep('form') : null} />
+      )}
+    </Sheet>
+  );
+});
