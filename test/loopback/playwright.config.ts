@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import browserConfig from '../../playwright.config';
+
+export default defineConfig(browserConfig, { testDir: '.', workers: 1 });
