@@ -92,7 +92,7 @@ export const ko: typeof en = {
     device: '장치',
     sampleRate: '샘플 레이트',
     source: '소스 또는 모드',
-    lostSamples: '초기화 후 손실된 샘플',
+    lostSamples: '리셋 후 손실된 샘플',
     empty: '분석을 시작하면 표시됩니다.',
   },
 };
