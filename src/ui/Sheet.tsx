@@ -18,6 +18,8 @@ interface SheetProps {
   title: string;
   /** Asks before the sheet is dismissed. */
   hasUnsavedInput?: boolean;
+  /** False leaves the screen undimmed, for controls whose effect is judged on it. */
+  hasScrim?: boolean;
   /** Called when the user dismisses the sheet, and not when code calls `closeSheet`. */
   onDismiss?(): void;
   children: ReactNode;
@@ -27,6 +29,7 @@ interface SheetProps {
 export function Sheet({
   title,
   hasUnsavedInput = false,
+  hasScrim = true,
   onDismiss,
   children,
 }: SheetProps): ReactNode {
@@ -53,7 +56,11 @@ export function Sheet({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.backdrop, isWide && styles.centered, { backgroundColor: theme.scrim }]}
+      style={[
+        styles.backdrop,
+        isWide && styles.centered,
+        hasScrim && { backgroundColor: theme.scrim },
+      ]}
     >
       <View
         style={StyleSheet.absoluteFill}
