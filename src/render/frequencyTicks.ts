@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
+import { clampValue } from '../dsp/range';
 import type { Band } from '../measurement/curve';
 import { getAxisFraction, type Axis } from './axis';
 
@@ -66,7 +67,11 @@ function createTick({ frequencyHz, labelHz }: Candidate, options: TickOptions): 
   const position = options.width * getAxisFraction(options.axis, frequencyHz);
   const label = options.formatLabel(labelHz);
   const labelWidth = options.measureLabel(label);
-  const labelEnd = Math.min(position + labelWidth / 2, options.width + MIN_LABEL_GAP);
+  const labelEnd = clampValue(
+    position + labelWidth / 2,
+    labelWidth - MIN_LABEL_GAP,
+    options.width + MIN_LABEL_GAP,
+  );
   return { position, label, labelStart: labelEnd - labelWidth, labelEnd };
 }
 
