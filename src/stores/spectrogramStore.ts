@@ -1,4 +1,4 @@
-import { computed, createAtom, makeAutoObservable, observableRef, reaction } from 'mobx';
+import { action, computed, createAtom, makeObservable, observableRef, reaction } from 'mobx';
 
 import { clampValue, type Range } from '../dsp/range';
 import { findStrongestPoint, type SpectrogramPoint } from '../measurement/spectrogram/peaks';
@@ -8,6 +8,7 @@ import type { Drawing } from '../render/painter';
 import type { LegendItem } from '../render/scene';
 import { drawSpectrogram } from '../render/spectrogram/drawSpectrogram';
 import { getTimeRange, type RowStyle, type SpectrogramScene } from '../render/spectrogram/scene';
+import { getExportTileBuffer, TileBuffer } from '../render/spectrogram/tileBuffer';
 import type { LiveView } from './liveView';
 import { AxesStore } from './spectrogram/axesStore';
 import { ColorRangeStore } from './spectrogram/colorRangeStore';
@@ -31,12 +32,17 @@ function isInRange(value: number, { min, max }: Range): boolean {
 export class SpectrogramStore implements LiveView {
   /** For images and video. */
   readonly drawing: Drawing = (painter, bounds) => {
-    drawSpectrogram(painter, bounds, this.getScene(), 'export');
+    drawSpectrogram(
+      painter,
+      bounds,
+      this.getScene(),
+      getExportTileBuffer(painter.options.layerCache),
+    );
   };
   /** Keeps to a time budget, and has its reaction run again until the picture is complete. */
   readonly screenDrawing: Drawing = (painter, bounds) => {
     this.redrawAtom.reportObserved();
-    const isComplete = drawSpectrogram(painter, bounds, this.getScene(), 'screen');
+    const isComplete = drawSpectrogram(painter, bounds, this.getScene(), this.screenTiles);
     // Deferred, because a reaction subscribes to the atom only when its run has ended.
     if (!isComplete) queueMicrotask(() => this.redrawAtom.reportChanged());
   };
@@ -45,6 +51,7 @@ export class SpectrogramStore implements LiveView {
   readonly colorRange: ColorRangeStore;
   private readonly history: HistoryStore;
   private readonly dependencies: HistoryDependencies;
+  private readonly screenTiles = new TileBuffer();
   private readonly redrawAtom = createAtom('spectrogram redraw');
   private cursor: SpectrogramPoint | null = null;
 
@@ -55,15 +62,9 @@ export class SpectrogramStore implements LiveView {
     this.history = history;
     this.axes = axes;
     this.colorRange = new ColorRangeStore({ ...dependencies, history, axes });
-    makeAutoObservable<this, 'dependencies' | 'history' | 'redrawAtom' | 'cursor' | 'style'>(this, {
-      dependencies: false,
-      drawing: false,
-      screenDrawing: false,
-      visibleLegend: false,
-      history: false,
-      axes: false,
-      colorRange: false,
-      redrawAtom: false,
+    makeObservable<this, 'cursor' | 'style'>(this, {
+      fitView: action,
+      toggleCursorAt: action,
       cursor: observableRef,
       // Tiles are reused while its identity lasts, and video frames are drawn outside reactions.
       style: computed({ keepAlive: true }),

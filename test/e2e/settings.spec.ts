@@ -10,13 +10,17 @@ test('acceptance check 4: FFT size limit', async ({ openApp }) => {
   const options = page.getByRole('radio');
   await expect(options).toHaveText([/^1024/, /^2048/, /^4096/, /^8192/, /^16384/, /^32768/]);
   await options.last().click();
-  await expect(page.getByTestId('setting-fftSize')).toContainText('32768 Bin width 1.46 Hz at 48 kHz');
+  await expect(page.getByTestId('setting-fftSize')).toContainText(
+    '32768 Bin width 1.46 Hz at 48 kHz',
+  );
 });
 
 test('acceptance check 11: Max and Leq reset', async ({ openApp }) => {
   const loudTone = createMicrophoneTone(1000, -10).subarray(0, 3 * MICROPHONE_RATE_HZ);
   const quietTone = createMicrophoneTone(1000, -30);
-  const page = await openApp({ microphone: concatenateSignals(loudTone, quietTone, quietTone, quietTone) });
+  const page = await openApp({
+    microphone: concatenateSignals(loudTone, quietTone, quietTone, quietTone),
+  });
   await startAnalysis(page);
   await expect(page.getByTestId('tile-level')).toHaveText('−30.0');
   await expect(page.getByTestId('tile-max')).toHaveText('−10.0');
@@ -40,7 +44,10 @@ test('every setting survives a restart', async ({ openApp }) => {
   const page = await openApp();
   await page.getByTestId('tab-settings').click();
   for (const [name, label] of Object.entries(labels)) await selectSetting(page, name, label);
-  await expect(page.getByTestId('setting-theme')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect(page.getByTestId('setting-theme')).toHaveCSS(
+    'background-color',
+    'rgb(255, 255, 255)',
+  );
   await page.getByTestId('tab-index').click();
   await page.reload();
   await page.getByTestId('tab-settings').click();

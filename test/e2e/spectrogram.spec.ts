@@ -18,8 +18,9 @@ async function readToneColor(page) {
   const plot = page.getByTestId('spectrogram');
   const { width, height, getPixel } = await decodeImage(page, await plot.screenshot());
   const [minHz, maxHz] = (await plot.getAttribute('aria-label')).match(/\d+/g).map(Number);
-  const expectedX = (width * Math.log(500 / minHz)) / Math.log(maxHz / minHz);
-  const y = getSpectrogramArea({ x: 0, y: 0, width, height }).height - 10;
+  const area = getSpectrogramArea({ x: 0, y: 0, width, height });
+  const expectedX = area.x + (area.width * Math.log(500 / minHz)) / Math.log(maxHz / minHz);
+  const y = area.height - 10;
   const centers = findBrightCenters(width, (x) => getPixel(x, y));
   const toneX = centers.find((x) => Math.abs(x - expectedX) <= 2);
   return toneX === undefined ? null : getPixel(toneX, y);

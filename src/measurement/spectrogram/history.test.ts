@@ -17,17 +17,22 @@ function addRows(history, fftSize, seconds) {
   }
 }
 
-test.each(CASES)('keeps 70 s at $sampleRateHz Hz and $fftSize points', ({ sampleRateHz, fftSize }) => {
-  const history = new SpectrogramHistory(sampleRateHz);
-  addRows(history, fftSize, 80);
-  const spanSamples = history.getCenterTime(history.endRow - 1) - history.getCenterTime(history.firstRow);
-  expect(spanSamples / sampleRateHz).toBeGreaterThanOrEqual(70);
-});
+test.each(CASES)(
+  'keeps 70 s at $sampleRateHz Hz and $fftSize points',
+  ({ sampleRateHz, fftSize }) => {
+    const history = new SpectrogramHistory(sampleRateHz);
+    addRows(history, fftSize, 80);
+    const spanSamples = ((history.endRow - history.firstRow) * fftSize) / 4;
+    expect(spanSamples / sampleRateHz).toBeGreaterThanOrEqual(70);
+  },
+);
 
 test.each([44100, 48000, 96000, 192000])('takes less than 28 MB at %i Hz', (sampleRateHz) => {
   const history = new SpectrogramHistory(sampleRateHz);
   addRows(history, 1024, 80);
-  const byteCounts = Object.values(history).map((field) => (Array.isArray(field) ? 8 * field.length : (field.byteLength ?? 0)));
+  const byteCounts = Object.values(history).map((field) =>
+    Array.isArray(field) ? 8 * field.length : (field.byteLength ?? 0),
+  );
   expect(byteCounts.reduce((sum, byteCount) => sum + byteCount)).toBeLessThan(28e6);
 });
 

@@ -9,9 +9,9 @@ import { listColors } from './colorMaps';
 import { getAgeY, type RowStyle } from './scene';
 
 /** Keeps a label's contrast above 4.5 over any color of a map, in both themes. */
-const BACKDROP_OPACITY = 0.7;
+const BACKDROP_OPACITY = 0.8;
 const LABEL_HEIGHT = 16;
-const TIME_TICK_SPACING = 90;
+const TIME_TICK_SPACING = 110;
 const MIN_TIME_TICK_COUNT = 4;
 const KEY = { width: 36, maxHeight: 180, barWidth: 10, colorCount: 16 };
 

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { autorun } from 'mobx';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { loadNodeGraphics } from '../../../test/stand-ins/nodeGraphics';
 import { getStandardWeightingDb } from '../../../test/support/measure';
@@ -33,8 +34,13 @@ function getFraction(hz, { min, max } = { min: 18, max: 22000 }) {
   return Math.log(hz / min) / Math.log(max / min);
 }
 
-function listClickIntervalsSeconds(spectrogram, size = PORTRAIT) {
-  const getPixel = renderPixels(graphics, size, spectrogram.drawing);
+function getColumnX(hz, axis) {
+  const area = getSpectrogramArea({ x: 0, y: 0, ...PORTRAIT });
+  return area.x + area.width * getFraction(hz, axis);
+}
+
+function listClickIntervalsSeconds(spectrogram, size = PORTRAIT, drawing = spectrogram.drawing) {
+  const getPixel = renderPixels(graphics, size, drawing);
   const { height } = getSpectrogramArea({ x: 0, y: 0, ...size });
   const { min, max } = spectrogram.getScene().ageAxis;
   const centers = findBrightCenters(height, (y) => getPixel(250, y));
@@ -50,7 +56,7 @@ test.each([1, 3, 10, 40, 140])('a 500 Hz tone lies on its tick at zoom %i', asyn
   const { audio, spectrogram } = await createGreyStores(-27, -17);
   audio.pushSamples(createSine({ hz: 500 }));
   spectrogram.axes.applyTransform({ x: { from: getFraction(500), to: 0.4, zoom }, y: UNCHANGED });
-  const getX = (hz) => 390 * getFraction(hz, spectrogram.axes.frequencyAxis);
+  const getX = (hz) => getColumnX(hz, spectrogram.axes.frequencyAxis);
   const getPixel = renderPixels(graphics, PORTRAIT, spectrogram.drawing);
 
   const toneCenters = findBrightCenters(390, (x) => getPixel(x, 590));
@@ -60,10 +66,13 @@ test.each([1, 3, 10, 40, 140])('a 500 Hz tone lies on its tick at zoom %i', asyn
   expect(findBrightCenters(390, (x) => getPixel(x, 601))).toContain(Math.floor(getX(500)) + 0.5);
 });
 
-test('a 10 kHz tone keeps its level among the 124 bins of its column', async () => {
-  const { audio, spectrogram } = await createGreyStores(-50, -10, { fftSize: 32768, window: 'flattop' });
+test('a 10 kHz tone keeps its level among the 128 bins of its column', async () => {
+  const { audio, spectrogram } = await createGreyStores(-50, -10, {
+    fftSize: 32768,
+    window: 'flattop',
+  });
   audio.pushSamples(createSine({ hz: 10000, levelDbfs: -20 }));
-  const [grey] = renderPixels(graphics, PORTRAIT, spectrogram.drawing)(390 * getFraction(10000), 590);
+  const [grey] = renderPixels(graphics, PORTRAIT, spectrogram.drawing)(getColumnX(10000), 590);
   expect(-50 + (40 * grey) / 255).toBeWithin(-20, 0.2);
 });
 
@@ -71,9 +80,13 @@ test('zoomed into the bass, a bin is 1.46 Hz wide at 32,768 points', async () =>
   const binWidthHz = 48000 / 32768;
   const { audio, spectrogram } = await createGreyStores(-28, -18, { fftSize: 32768 });
   audio.pushSamples(createSine({ hz: 28 * binWidthHz }));
-  spectrogram.axes.applyTransform({ x: { from: getFraction(41), to: 0.5, zoom: 20 }, y: UNCHANGED });
+  spectrogram.axes.applyTransform({
+    x: { from: getFraction(41), to: 0.5, zoom: 20 },
+    y: UNCHANGED,
+  });
   const getPixel = renderPixels(graphics, PORTRAIT, spectrogram.drawing);
-  const isBright = (bin) => getPixel(390 * getFraction(bin * binWidthHz, spectrogram.axes.frequencyAxis), 590)[0] > 128;
+  const isBright = (bin) =>
+    getPixel(getColumnX(bin * binWidthHz, spectrogram.axes.frequencyAxis), 590)[0] > 128;
   expect([27.45, 27.55, 28.45, 28.55].map(isBright)).toEqual([false, true, true, false]);
 });
 
@@ -114,11 +127,30 @@ test('clicks stay 1 s apart across changes of the FFT size', async () => {
 });
 
 test('rows from before a change of weighting and correction take the new ones', async () => {
-  const { audio, settings, analysis, spectrogram } = await createGreyStores(-60, -20, { window: 'flattop' });
+  const { audio, settings, analysis, spectrogram } = await createGreyStores(-60, -20, {
+    window: 'flattop',
+  });
   const hz = (64 * 48000) / 16384;
   audio.pushSamples(createSine({ hz, levelDbfs: -20 }));
   settings.update({ weighting: 'A' });
   analysis.setCalibration({ points: [{ hz, db: 3 }], sensitivityDb: null });
-  const [grey] = renderPixels(graphics, PORTRAIT, spectrogram.drawing)(390 * getFraction(hz), 550);
+  const [grey] = renderPixels(graphics, PORTRAIT, spectrogram.drawing)(getColumnX(hz), 550);
   expect(-60 + (40 * grey) / 255).toBeWithin(-23 + getStandardWeightingDb('A', hz), 0.3);
+});
+
+test('a slow device redraws the screen until it is complete, without further input', async () => {
+  const { audio, spectrogram } = await createClickStores(16384);
+  audio.pushSamples(createClicks(5));
+  let nowMs = 0;
+  const clock = vi.spyOn(Date, 'now').mockImplementation(() => nowMs++);
+  const frames = [];
+  const stopDrawing = autorun(() => {
+    frames.push(listClickIntervalsSeconds(spectrogram, PORTRAIT, spectrogram.screenDrawing));
+  });
+  onTestFinished(() => {
+    stopDrawing();
+    clock.mockRestore();
+  });
+  expect(frames[0]).toHaveLength(0);
+  await expect.poll(() => frames.at(-1), { timeout: 20_000 }).toHaveLength(3);
 });

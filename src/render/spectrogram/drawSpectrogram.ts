@@ -1,7 +1,6 @@
 import { SPACING } from '../../theme/theme';
 import { drawCursorLabel } from '../drawCursor';
 import type { Rect } from '../geometry';
-import type { LayerCache } from '../layerCache';
 import type { Painter } from '../painter';
 import { drawCachedLayer } from '../pictures';
 import { getFrequencyX } from '../scene';
@@ -16,38 +15,24 @@ import {
   type Recording,
   type SpectrogramScene,
 } from './scene';
-import { TileBuffer, type TileUpdate } from './tileBuffer';
+import type { TileBuffer, TileUpdate } from './tileBuffer';
 
-/** Time that one frame may spend on rasterizing rows. */
-const FRAME_BUDGET_MS = 12;
 const CURSOR_RADIUS = 7;
-
-/** `screen` fills in over several frames. An `export` is complete in its first frame. */
-export type DrawingTarget = 'screen' | 'export';
-
-/** A layer cache identifies a view, so the screen and a video each keep their own tiles. */
-const tileBuffers = new WeakMap<LayerCache, TileBuffer>();
 
 function drawRecording(
   painter: Painter,
   area: Rect,
   { recording, style, ageAxis }: SpectrogramScene & { recording: Recording },
-  target: DrawingTarget,
+  tileBuffer: TileBuffer,
 ): TileUpdate {
-  const { layerCache } = painter.options;
-  const existingBuffer = layerCache && tileBuffers.get(layerCache);
-  const buffer = existingBuffer ?? new TileBuffer();
-  if (layerCache) tileBuffers.set(layerCache, buffer);
-
   const { history } = recording;
   const timeRange = getTimeRange(recording, ageAxis);
   const samplesPerPoint = (timeRange.max - timeRange.min) / area.height;
   // A power of two, like every hop, so that all rows are equally high. A line is 1 to 2 points.
   const lineSamples = 2 ** Math.ceil(Math.log2(samplesPerPoint));
-  const update = buffer.updateTiles(
+  const update = tileBuffer.updateTiles(
     { history, style, columnCount: Math.floor(area.width), lineSamples },
     timeRange,
-    target === 'export' && !existingBuffer ? Infinity : FRAME_BUDGET_MS,
   );
   const frame = { area, frequencyAxis: style.frequencyAxis, timeRange };
   painter.drawClipped(area, () => drawTiles(painter, frame, update.tileSet));
@@ -76,7 +61,7 @@ export function drawSpectrogram(
   painter: Painter,
   bounds: Rect,
   scene: SpectrogramScene,
-  target: DrawingTarget,
+  tileBuffer: TileBuffer,
 ): boolean {
   const { recording, style, ageAxis } = scene;
   const area = getSpectrogramArea(bounds);
@@ -85,7 +70,7 @@ export function drawSpectrogram(
   drawCachedLayer(painter, 'spectrogram-grid', [...layout, style.frequencyAxis], (layer) =>
     drawFrequencyGrid(layer, area, style.frequencyAxis),
   );
-  const update = recording && drawRecording(painter, area, { ...scene, recording }, target);
+  const update = recording && drawRecording(painter, area, { ...scene, recording }, tileBuffer);
   drawCachedLayer(painter, 'spectrogram-times', [...layout, ageAxis.min, ageAxis.max], (layer) =>
     drawTimeLabels(layer, area, ageAxis),
   );

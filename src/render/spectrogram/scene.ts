@@ -6,6 +6,8 @@ import type { Rect } from '../geometry';
 import type { ColorMapName } from './colorMaps';
 
 const FREQUENCY_LABELS_HEIGHT = 22;
+/** The outermost frequency labels overhang the area. */
+const SIDE_MARGIN = 6;
 
 /** What determines the pixels of a row. A change of any member creates a new object. */
 export interface RowStyle {
@@ -34,8 +36,9 @@ export interface SpectrogramScene {
 /** The part of `bounds` above the frequency labels. */
 export function getSpectrogramArea(bounds: Rect): Rect {
   return {
-    ...bounds,
-    width: Math.max(1, bounds.width),
+    x: bounds.x + SIDE_MARGIN,
+    y: bounds.y,
+    width: Math.max(1, bounds.width - 2 * SIDE_MARGIN),
     height: Math.max(1, bounds.height - FREQUENCY_LABELS_HEIGHT),
   };
 }

@@ -1,6 +1,9 @@
 import type { Range } from '../../dsp/range';
+import type { LayerCache } from '../layerCache';
 import { TileSet, type TileSetOptions } from './tileSet';
 
+/** Time that one frame may spend on rasterizing rows. */
+const FRAME_BUDGET_MS = 12;
 /** The rest of a frame's budget keeps the front set scrolling. */
 const BACK_SET_BUDGET_SHARE = 0.8;
 
@@ -8,6 +11,11 @@ export interface TileUpdate {
   tileSet: TileSet;
   /** False when a further update would change the result. */
   isComplete: boolean;
+}
+
+interface Budget {
+  frameMs?: number;
+  firstFrameMs?: number;
 }
 
 /** False when the set would show another input, weighting or unit than the requested one. */
@@ -23,9 +31,17 @@ function hasSameLevels(tileSet: TileSet, { history, style }: TileSetOptions): bo
 export class TileBuffer {
   private front: TileSet | null = null;
   private back: TileSet | null = null;
+  private readonly frameBudgetMs: number;
+  private readonly firstFrameBudgetMs: number;
 
-  updateTiles(options: TileSetOptions, timeRange: Range, budgetMs: number): TileUpdate {
+  constructor({ frameMs = FRAME_BUDGET_MS, firstFrameMs = frameMs }: Budget = {}) {
+    this.frameBudgetMs = frameMs;
+    this.firstFrameBudgetMs = firstFrameMs;
+  }
+
+  updateTiles(options: TileSetOptions, timeRange: Range): TileUpdate {
     const startMs = Date.now();
+    const budgetMs = this.front ? this.frameBudgetMs : this.firstFrameBudgetMs;
     let tileSet =
       this.front && hasSameLevels(this.front, options) ? this.front : new TileSet(options);
     if (tileSet.hasOptions(options)) {
@@ -47,4 +63,14 @@ export class TileBuffer {
     const hasAllRows = canExtend && tileSet.updateTiles(timeRange, startMs + budgetMs);
     return { tileSet, isComplete: hasAllRows && tileSet.hasOptions(options) };
   }
+}
+
+const exportBuffers = new WeakMap<LayerCache, TileBuffer>();
+
+/** The tiles of the image or video that owns `layerCache`. Its first frame is always complete. */
+export function getExportTileBuffer(layerCache: LayerCache | undefined): TileBuffer {
+  const buffer =
+    (layerCache && exportBuffers.get(layerCache)) ?? new TileBuffer({ firstFrameMs: Infinity });
+  if (layerCache) exportBuffers.set(layerCache, buffer);
+  return buffer;
 }

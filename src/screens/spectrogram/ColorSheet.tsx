@@ -16,7 +16,7 @@ export const ColorSheet = observer(function ColorSheet() {
   const { rangeDb, limitsDb } = colorRange;
   const formatLevel = (levelDb: number): string => `${formatNumber(levelDb, 0)} ${analysis.unit}`;
   return (
-    <Sheet title={t('spectrogram.colors')}>
+    <Sheet title={t('spectrogram.colors')} hasScrim={false}>
       <ChipGroup
         label={t('settings.colorMap.title')}
         options={COLOR_MAPS.map((value) => ({ value, label: t(`settings.colorMap.${value}`) }))}

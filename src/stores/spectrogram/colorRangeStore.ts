@@ -10,18 +10,17 @@ import type { HistoryDependencies, HistoryStore } from './historyStore';
 const DEFAULT_RANGE_DBFS: Range = { min: -110, max: -20 };
 const LIMITS_DBFS: Range = { min: -160, max: 20 };
 const MIN_SPAN_DB = 10;
-const FITTED_SPAN_DB: Range = { min: 60, max: 90 };
+const FITTED_SPAN_DB: Range = { min: 50, max: 90 };
 const FIT_STEP_DB = 5;
-/** Most bins of a noise lie less than this below the band maxima from which its floor is estimated. */
-const FLOOR_MARGIN_DB = 10;
+const FIT_HEADROOM_DB = 2;
 
 interface Dependencies extends HistoryDependencies {
   history: HistoryStore;
   axes: AxesStore;
 }
 
-function roundToFitStep(levelDb: number): number {
-  return Math.round(levelDb / FIT_STEP_DB) * FIT_STEP_DB;
+function roundUpToFitStep(levelDb: number): number {
+  return Math.ceil(levelDb / FIT_STEP_DB) * FIT_STEP_DB;
 }
 
 function shiftRange({ min, max }: Range, shift: number): Range {
@@ -51,8 +50,7 @@ export class ColorRangeStore {
     reaction(
       () => analysis.readings.peak,
       (peak) => {
-        if (peak && (this.isFitPending || peak.levelDb > this.rangeDb.max + FIT_STEP_DB))
-          this.fitRange();
+        if (peak && (this.isFitPending || peak.levelDb > this.rangeDb.max)) this.fitRange();
       },
     );
     reaction(
@@ -115,12 +113,12 @@ export class ColorRangeStore {
 
     const highestDb = Math.max(levelsDb.max, analysis.readings.peak?.levelDb ?? -Infinity);
     const max = clampValue(
-      roundToFitStep(highestDb),
+      roundUpToFitStep(highestDb + FIT_HEADROOM_DB),
       limitsDb.min + FITTED_SPAN_DB.min,
       limitsDb.max,
     );
     const spanDb = clampValue(
-      max - roundToFitStep(levelsDb.min - FLOOR_MARGIN_DB),
+      roundUpToFitStep(max - levelsDb.min),
       FITTED_SPAN_DB.min,
       FITTED_SPAN_DB.max,
     );
