@@ -1,27 +1,35 @@
 import { analyzer } from './analyzer';
 import { calibration } from './calibration';
+import { capture } from './capture';
 import { common } from './common';
 import { exporting } from './exporting';
 import { generator } from './generator';
+import { levelMonitor } from './levelMonitor';
 import { notices } from './notices';
 import { plot } from './plot';
 import { references } from './references';
+import { resonances } from './resonances';
 import { settings } from './settings';
 import { spectrogram } from './spectrogram';
 import { tools } from './tools';
+import { tune } from './tune';
 
 const FEATURES = {
   analyzer,
   calibration,
+  capture,
   common,
   exporting,
   generator,
+  levelMonitor,
   notices,
   plot,
   references,
+  resonances,
   settings,
   spectrogram,
   tools,
+  tune,
 };
 
 export type Language = keyof typeof common;

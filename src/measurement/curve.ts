@@ -31,7 +31,11 @@ export interface Curve {
 }
 
 export function createCurveFromLevels(grid: FrequencyGrid, levelsDb: readonly number[]): Curve {
-  return { grid, powers: Float32Array.from(levelsDb, convertDbToPower), offsetDb: 0 };
+  const valueCount = levelsDb.length;
+  const powers = new Float32Array(valueCount);
+  for (let index = 0; index < valueCount; index++)
+    powers[index] = convertDbToPower(levelsDb[index]);
+  return { grid, powers, offsetDb: 0 };
 }
 
 export function copyCurve(curve: Curve): Curve {

@@ -4,15 +4,19 @@ import { SETTINGS_FORMAT, SETTINGS_KEY } from '../storage/settingsFormat';
 import { openSingleDocument } from '../storage/singleDocument';
 import { AnalysisStore } from './analysisStore';
 import { CalibrationStore } from './calibrationStore';
+import { CaptureStore } from './captureStore';
 import { ExportStore } from './exportStore';
 import { GeneratorStore } from './generatorStore';
 import { InputStore } from './inputStore';
+import { LevelMonitorStore } from './levelMonitorStore';
 import { MicrophoneStore } from './microphoneStore';
 import { NoticeStore } from './noticeStore';
 import { PlotStore } from './plotStore';
 import { ReferenceStore } from './referenceStore';
+import { ResonanceStore } from './resonanceStore';
 import { SettingsStore } from './settingsStore';
 import { SpectrogramStore } from './spectrogramStore';
+import { TuneStore } from './tuneStore';
 
 export interface Stores {
   platform: Platform;
@@ -27,6 +31,10 @@ export interface Stores {
   plot: PlotStore;
   spectrogram: SpectrogramStore;
   exporting: ExportStore;
+  capture: CaptureStore;
+  tune: TuneStore;
+  resonances: ResonanceStore;
+  levelMonitor: LevelMonitorStore;
 }
 
 /** Waits only for the settings. Other stored data loads behind the first screen. */
@@ -47,9 +55,29 @@ export async function createStores(platform: Platform): Promise<Stores> {
   const calibrations = new CalibrationStore(core);
   const references = new ReferenceStore(core);
   const generator = new GeneratorStore(core);
-  const plot = new PlotStore({ ...core, getOverlays: () => references.overlays });
+  const tune = new TuneStore({ ...core, calibrations, references, generator });
+  const plot = new PlotStore({
+    ...core,
+    getOverlays: () => [...references.overlays, ...tune.overlays],
+  });
   const spectrogram = new SpectrogramStore(core);
   const views = { analyzer: plot, spectrogram };
   const exporting = new ExportStore({ ...core, views });
-  return { ...core, calibrations, references, generator, plot, spectrogram, exporting };
+  const features = {
+    ...core,
+    calibrations,
+    references,
+    generator,
+    tune,
+    plot,
+    spectrogram,
+    views,
+    exporting,
+  };
+  return {
+    ...features,
+    capture: new CaptureStore(features),
+    resonances: new ResonanceStore(features),
+    levelMonitor: new LevelMonitorStore(features),
+  };
 }

@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Gauge from 'lucide-react-native/icons/gauge';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../ui/appContext';
@@ -8,13 +11,18 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 
-const TOOLS = [{ name: 'calibration', icon: MicVocal }] as const;
+const TOOLS = [
+  { name: 'calibration', route: '/calibration', icon: MicVocal },
+  { name: 'tune', route: '/tune', icon: SlidersVertical },
+  { name: 'resonances', route: '/resonances', icon: Activity },
+  { name: 'levelMonitor', route: '/level-monitor', icon: Gauge },
+] as const;
 
 export function ToolsScreen(): ReactNode {
   const { t } = useLocale();
   return (
     <Screen title={t('common.tabs.tools')}>
-      {TOOLS.map(({ name, icon }) => (
+      {TOOLS.map(({ name, route, icon }) => (
         <ListRow
           key={name}
           testID={`tool-${name}`}
@@ -23,7 +31,7 @@ export function ToolsScreen(): ReactNode {
           label={t(`tools.${name}.title`)}
           detail={t(`tools.${name}.detail`)}
           trailing={<Icon icon={ChevronRight} color="muted" />}
-          onPress={() => router.navigate(`/${name}`)}
+          onPress={() => router.navigate(route)}
         />
       ))}
     </Screen>

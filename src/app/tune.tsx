@@ -1,0 +1,2 @@
+export { TuneScreen as default } from '../screens/tune/TuneScreen';
+export { ErrorScreen as ErrorBoundary } from '../screens/shell/ErrorScreen';

@@ -1,0 +1,3 @@
+export function CaptureReviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LevelMonitorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResonancesScreen(): null {
+  return null;
+}

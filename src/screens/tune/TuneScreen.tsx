@@ -1,0 +1,3 @@
+export function TuneScreen(): null {
+  return null;
+}

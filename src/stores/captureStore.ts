@@ -1,0 +1,3 @@
+export class CaptureStore {
+  constructor(readonly dependencies: object) {}
+}

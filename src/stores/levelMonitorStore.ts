@@ -1,0 +1,3 @@
+export class LevelMonitorStore {
+  constructor(readonly dependencies: object) {}
+}

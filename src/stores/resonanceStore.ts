@@ -1,0 +1,3 @@
+export class ResonanceStore {
+  constructor(readonly dependencies: object) {}
+}

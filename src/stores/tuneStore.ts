@@ -1,0 +1,4 @@
+export class TuneStore {
+  readonly overlays = [];
+  constructor(readonly dependencies: object) {}
+}
