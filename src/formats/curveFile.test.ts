@@ -54,6 +54,7 @@ test.each([
     { cause: 'ambiguousGrouping', lineNumber: 2 },
   ],
   ['an empty level column', '20,5;\n50,0;', { cause: 'malformedRow', lineNumber: 1 }],
+  ['an empty level before a phase', '20\t1\t9\n50\t\t8', { cause: 'malformedRow', lineNumber: 2 }],
   ['a frequency with a suffix', '500 1\n1k 2', { cause: 'malformedRow', lineNumber: 2 }],
   ['a level in parentheses', '20\t(1.5)\n50\t1', { cause: 'malformedRow', lineNumber: 1 }],
 ])('refuses %s', (_, contents, problem) => {

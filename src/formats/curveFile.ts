@@ -13,6 +13,7 @@ import {
 import { FileFormatError } from './fileProblem';
 
 const MAX_FILE_BYTES = 2 * 1024 * 1024;
+const PREFIX_BYTES = 1024;
 /** Lines, rows or points between two yields of a task. */
 export const ITEMS_PER_SLICE = 32;
 /** Only this many characters of a line are examined, which bounds the duration of a slice. */
@@ -47,6 +48,11 @@ export function assertFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) throw new FileFormatError({ cause: 'tooLarge' });
 }
 
+function assertPlainText(text: string): void {
+  if (BINARY_CHARACTER.test(text)) throw new FileFormatError({ cause: 'notText' });
+  if (MARKUP_START.test(text)) throw new FileFormatError({ cause: 'markup' });
+}
+
 function addDecimalMarks(marks: Set<DecimalMark>, { frequency, level }: RowCells): void {
   const isFrequencyCertain = parseFrequency(frequency, '.') === parseFrequency(frequency, ',');
   for (const cell of isFrequencyCertain ? [frequency, level] : [level]) {
@@ -72,7 +78,7 @@ function* splitFile(text: string): SlicedTask<SplitFile> {
     const line = normalizeMinusSigns(text.slice(offset, endOffset).trim());
     offset = match ? lineEnd.lastIndex : text.length;
     if (line === '') continue;
-    if (BINARY_CHARACTER.test(line)) throw new FileFormatError({ cause: 'notText' });
+    assertPlainText(line);
 
     const cells = splitRow(line);
     if (cells) {
@@ -90,10 +96,9 @@ function* splitFile(text: string): SlicedTask<SplitFile> {
 /** Reads rows of "Hz dB [phase]". Throws a FileFormatError where a value would be a guess. */
 export function* parseCurveFile(bytes: Uint8Array): SlicedTask<CurveFile> {
   assertFileSize(bytes.length);
+  // The start alone refuses a photo, without the cost of decoding all of it.
+  assertPlainText(legacyHookDecode(bytes.subarray(0, PREFIX_BYTES)));
   const text = legacyHookDecode(bytes);
-  if (MARKUP_START.test(text.slice(0, MAX_LINE_LENGTH))) {
-    throw new FileFormatError({ cause: 'markup' });
-  }
   const { textRows, metadataLines, decimalMarks } = yield* splitFile(text);
 
   const rows: CurveRow[] = [];
@@ -102,6 +107,10 @@ export function* parseCurveFile(bytes: Uint8Array): SlicedTask<CurveFile> {
     if (rows.length % ITEMS_PER_SLICE === 0) yield 1;
     if (cells.hasAmbiguousComma && decimalMarks.size === 0) {
       throw new FileFormatError({ cause: 'ambiguousComma', lineNumber });
+    }
+    // Whitespace hides an empty level cell, whose phase would then be read as the level.
+    if (hasPhaseColumn && !cells.hasPhase && cells.hasAdjacentTabs) {
+      throw new FileFormatError({ cause: 'malformedRow', lineNumber });
     }
     const hzWithDot = parseFrequency(cells.frequency, '.');
     const hzWithComma = parseFrequency(cells.frequency, ',');

@@ -6,6 +6,7 @@ export interface RowCells {
   frequency: string;
   level: string;
   hasPhase: boolean;
+  hasAdjacentTabs: boolean;
   /** True for a row such as `20,1,5`, where a delimiter could be a decimal comma. */
   hasAmbiguousComma: boolean;
 }
@@ -67,7 +68,13 @@ export function splitRow(line: string): RowCells | null {
     const hasPhase = PLAIN_NUMBER.test(phase);
     const hasFurtherDigits = hasPhase && (Number(phase) !== 0 || PLAIN_NUMBER.test(fourth));
     const hasAmbiguousComma = delimiter === ',' && hasFurtherDigits && !text.includes('"');
-    return { frequency, level, hasPhase, hasAmbiguousComma };
+    return {
+      frequency,
+      level,
+      hasPhase,
+      hasAmbiguousComma,
+      hasAdjacentTabs: text.includes('\t\t'),
+    };
   }
   return null;
 }

@@ -77,7 +77,6 @@ export const de: typeof en = {
     },
     measure: 'Messen und speichern',
     measuring: 'Messung läuft 3 Sekunden. Ruhig halten.',
-    done: 'Abgeglichen. Die Messwerte sind jetzt dB SPL.',
     failure: {
       clipped:
         'Der Eingang war übersteuert. Pegel oder Eingangsverstärkung senken und erneut messen.',

@@ -73,7 +73,6 @@ export const en = {
     },
     measure: 'Measure and save',
     measuring: 'Measuring for 3 seconds. Hold still.',
-    done: 'Matched. Readings are now dB SPL.',
     failure: {
       clipped: 'The input clipped. Use a lower level or less input gain, then measure again.',
       tooQuiet:

@@ -76,7 +76,6 @@ export const fr: typeof en = {
     },
     measure: 'Mesurer et enregistrer',
     measuring: 'Mesure pendant 3 secondes. Ne bougez pas.',
-    done: 'Niveau ajusté. Les mesures sont en dB SPL.',
     failure: {
       clipped: 'L’entrée a saturé. Baissez le niveau ou le gain d’entrée, puis recommencez.',
       tooQuiet: 'Le signal était trop faible. Vérifiez la source et l’entrée, puis recommencez.',

@@ -75,7 +75,6 @@ export const ko: typeof en = {
     },
     measure: '측정 후 저장',
     measuring: '3초 동안 측정합니다. 움직이지 마세요.',
-    done: '레벨을 맞췄습니다. 이제 dB SPL로 표시됩니다.',
     failure: {
       clipped: '입력이 클리핑되었습니다. 레벨이나 입력 게인을 낮추고 다시 측정하세요.',
       tooQuiet: '신호가 너무 작습니다. 음원과 입력을 확인하고 다시 측정하세요.',

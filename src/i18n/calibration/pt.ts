@@ -76,7 +76,6 @@ export const pt: typeof en = {
     },
     measure: 'Medir e salvar',
     measuring: 'Medindo por 3 segundos. Não se mova.',
-    done: 'Nível ajustado. As leituras agora são em dB SPL.',
     failure: {
       clipped: 'A entrada saturou. Reduza o nível ou o ganho de entrada e meça de novo.',
       tooQuiet: 'O sinal estava baixo demais. Confira a fonte e a entrada e meça de novo.',

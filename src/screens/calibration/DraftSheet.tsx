@@ -6,6 +6,7 @@ import { useLocale, useStores } from '../../ui/appContext';
 import { Sheet } from '../../ui/Sheet';
 import { useSheet } from '../../ui/SheetHost';
 import { DraftForm } from './DraftForm';
+import { DEFAULT_KNOWN_LEVEL_VALUES } from './KnownLevelFields';
 import { MatchForm } from './MatchForm';
 import { PlaceholderQuestion } from './PlaceholderQuestion';
 
@@ -22,6 +23,8 @@ export const DraftSheet = observer(function DraftSheet({ draft, firstStep }: Dra
   const { t } = useLocale();
   const { closeSheet } = useSheet();
   const [step, setStep] = useState(firstStep);
+  const [knownLevelValues, setKnownLevelValues] = useState(DEFAULT_KNOWN_LEVEL_VALUES);
+  const hasUnsavedInput = draft.isEdited || knownLevelValues.meterLevelDb !== null;
 
   async function saveDraft(): Promise<void> {
     if (draft.needsConfirmation) setStep('question');
@@ -30,11 +33,16 @@ export const DraftSheet = observer(function DraftSheet({ draft, firstStep }: Dra
 
   const stepProps = { draft, onSave: () => void saveDraft(), onMatch: () => setStep('match') };
   return (
-    <Sheet key={step} title={t(`calibration.${step}.title`)} hasUnsavedInput={draft.isEdited}>
+    <Sheet key={step} title={t(`calibration.${step}.title`)} hasUnsavedInput={hasUnsavedInput}>
       {step === 'form' && <DraftForm {...stepProps} />}
       {step === 'question' && <PlaceholderQuestion {...stepProps} />}
       {step === 'match' && (
-        <MatchForm draft={draft} onBack={firstStep === 'form' ? () => setStep('form') : null} />
+        <MatchForm
+          draft={draft}
+          values={knownLevelValues}
+          onChange={setKnownLevelValues}
+          onBack={firstStep === 'form' ? () => setStep('form') : null}
+        />
       )}
     </Sheet>
   );

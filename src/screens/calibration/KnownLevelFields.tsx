@@ -13,7 +13,7 @@ const SOURCES = ['calibrator', 'meter'] as const;
 const CALIBRATOR_LEVELS_DB = [94, 104, 114];
 const METER_RANGE_DB: Range = { min: 30, max: 150 };
 
-export interface KnownLevelValues {
+interface KnownLevelValues {
   source: KnownLevel['source'];
   calibratorLevelDb: number;
   meterLevelDb: number | null;
@@ -34,7 +34,7 @@ export function getKnownLevel(values: KnownLevelValues): KnownLevel | null {
   return meterLevelDb === null ? null : { source, levelDb: meterLevelDb, weighting };
 }
 
-interface KnownLevelFieldsProps {
+export interface KnownLevelFieldsProps {
   values: KnownLevelValues;
   onChange(values: KnownLevelValues): void;
 }

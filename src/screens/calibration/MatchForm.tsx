@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import type { CalibrationDraft } from '../../stores/calibration/calibrationDraft';
 import { useLocale, useStores } from '../../ui/appContext';
@@ -12,27 +12,29 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { MicrophoneBanner } from '../../ui/readouts/MicrophoneBanner';
 import { useSheet } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
-import { DEFAULT_KNOWN_LEVEL_VALUES, getKnownLevel, KnownLevelFields } from './KnownLevelFields';
+import { getKnownLevel, KnownLevelFields, type KnownLevelFieldsProps } from './KnownLevelFields';
 
-interface MatchFormProps {
+interface MatchFormProps extends KnownLevelFieldsProps {
   draft: CalibrationDraft;
   onBack: (() => void) | null;
 }
 
-export const MatchForm = observer(function MatchForm({ draft, onBack }: MatchFormProps) {
-  const { calibrations, notices, microphone, inputs } = useStores();
+export const MatchForm = observer(function MatchForm({
+  draft,
+  values,
+  onChange,
+  onBack,
+}: MatchFormProps) {
+  const { calibrations, microphone, inputs } = useStores();
   const { t } = useLocale();
   const { closeSheet } = useSheet();
-  const [values, setValues] = useState(DEFAULT_KNOWN_LEVEL_VALUES);
   const { matcher } = calibrations;
   const knownLevel = getKnownLevel(values);
   const input = microphone.status === 'running' ? microphone.input : inputs.selectedDevice;
   useEffect(() => () => matcher.cancel(), [matcher]);
 
   async function matchLevel(): Promise<void> {
-    if (!knownLevel || !(await calibrations.matchDraft(draft, knownLevel))) return;
-    closeSheet();
-    notices.showConfirmation((locale) => locale.t('calibration.match.done'));
+    if (knownLevel && (await calibrations.matchDraft(draft, knownLevel))) closeSheet();
   }
 
   if (matcher.isMeasuring || calibrations.isSaving) {
@@ -48,7 +50,7 @@ export const MatchForm = observer(function MatchForm({ draft, onBack }: MatchFor
     <>
       <MicrophoneBanner />
       {matcher.failure && <Banner message={t(`calibration.match.failure.${matcher.failure}`)} />}
-      <KnownLevelFields values={values} onChange={setValues} />
+      <KnownLevelFields values={values} onChange={onChange} />
       {input?.name ? (
         <Text variant="label" color="muted">
           {t('calibration.match.input', { input: input.name })}
