@@ -18,6 +18,7 @@ test.each([
   ['empty outer columns', ';31,5;-1,5;;\n;1250;2;;'],
   ['whole lines in quotes', '"31.5\t-1.5"\n"1250\t2"'],
   ['exponents and typographic signs', '3.15E+01 −1.5\n1.25e3 +2'],
+  ['full-width digits', '３１．５ －１．５\n1250 2'],
   ['commas as thousands separators', '31.5,-1.5\n"1,250",2'],
   ['dots as thousands separators', '31,5;-1,5\n1.250;2'],
   ['spaces as thousands separators', '31,5;-1,5\n1\u202f250,0;2'],

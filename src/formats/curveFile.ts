@@ -3,7 +3,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { SlicedTask } from '../dsp/slicedTask';
 import type { ResponsePoint } from '../measurement/responsePoints';
 import {
-  normalizeMinusSigns,
+  normalizeCharacters,
   parseFrequency,
   parsePlainNumber,
   splitRow,
@@ -75,7 +75,7 @@ function* splitFile(text: string): SlicedTask<SplitFile> {
     if (lineNumber % ITEMS_PER_SLICE === 1) yield offset / text.length;
     const match = lineEnd.exec(text);
     const endOffset = Math.min(match?.index ?? text.length, offset + MAX_LINE_LENGTH);
-    const line = normalizeMinusSigns(text.slice(offset, endOffset).trim());
+    const line = normalizeCharacters(text.slice(offset, endOffset).trim());
     offset = match ? lineEnd.lastIndex : text.length;
     if (line === '') continue;
     assertPlainText(line);

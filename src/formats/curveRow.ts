@@ -22,8 +22,11 @@ const GROUPED_NUMBERS = {
   ',': /^[1-9]\d{0,2}([.'’\s]\d{3})+(,\d+)?$/,
 };
 
-export function normalizeMinusSigns(text: string): string {
-  return text.replace(/[−–]/g, '-');
+/** Replaces typographic minus signs, and the full-width digits of East Asian keyboards. */
+export function normalizeCharacters(text: string): string {
+  return text
+    .replace(/[−–]/g, '-')
+    .replace(/[\uff01-\uff5e]+/g, (match) => match.normalize('NFKC'));
 }
 
 /** Parses a number that has either decimal mark and no thousands separator. */
