@@ -97,6 +97,21 @@ describe('playback', () => {
   });
 });
 
+test.each([
+  [{ levelDbfs: -6 }, false],
+  [{ levelDbfs: -5.9 }, true],
+])('the level warning for %o is %s', async (changes, expected) => {
+  const { generator } = await createTestStores();
+  generator.update(changes);
+  expect(generator.isLevelHigh).toBe(expected);
+});
+
+test('a sine below an active low cut gets a warning', async () => {
+  const { generator } = await createTestStores();
+  generator.update({ waveform: 'sine', frequencyHz: 1000, isLowCutOn: true, lowCutHz: 2500 });
+  expect(generator.isSineBelowLowCut).toBe(true);
+});
+
 describe('overrides', () => {
   const TONE = { waveform: 'sine', frequencyHz: 63.2, levelDbfs: -40 };
 

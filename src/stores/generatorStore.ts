@@ -106,6 +106,11 @@ export class GeneratorStore {
     return this.settings.levelDbfs > WARNING_LEVEL_DBFS;
   }
 
+  get isSineBelowLowCut(): boolean {
+    const { waveform, frequencyHz, isLowCutOn, lowCutHz } = this.settings;
+    return waveform === 'sine' && isLowCutOn && frequencyHz < lowCutHz;
+  }
+
   get buildProgress(): number | null {
     return this.player.buildProgress;
   }

@@ -2,7 +2,8 @@ import { getPlotArea } from '../../src/render/scene';
 import { test as base, expect, selectChipOption, startAnalysis } from '../e2e/support/app';
 import { launchChromium } from '../e2e/support/browser';
 import { selectGeneratorOptions } from '../e2e/support/generator';
-import { startPulseAudio } from './pulseAudio';
+import { getPeak } from '../support/waveforms';
+import { startPulseAudio, startRecording } from './pulseAudio';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
@@ -61,4 +62,19 @@ test('the left channel goes silent when the side changes from Left to Right', as
   await expect(page.getByTestId('tile-level')).toHaveText('−20.0');
   await selectGeneratorOptions(page, 'Right');
   await expect(page.getByTestId('tile-level')).toHaveText('–');
+});
+
+test('the fade-out reaches the output whole', async ({ page, pulseAudio }) => {
+  const stopRecording = startRecording(pulseAudio.env);
+  await selectGeneratorOptions(page, 'Sine');
+  await page.getByTestId('generator-toggle').click();
+  await expect(page.getByTestId('tile-level')).toHaveText('−20.0');
+  await page.getByTestId('generator-toggle').click();
+  await expect(page.getByTestId('tile-level')).toHaveText('–');
+
+  const samples = await stopRecording();
+  const endIndex = samples.findLastIndex((sample) => sample !== 0);
+  expect(getPeak(samples)).toBeCloseTo(0.1, 3);
+  // The last millisecond of a linear fade over 20 ms or more is under a twentieth of the amplitude.
+  expect(getPeak(samples.subarray(endIndex - 48, endIndex))).toBeLessThan(0.1 / 20);
 });

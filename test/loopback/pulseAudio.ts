@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { arrayBuffer } from 'node:stream/consumers';
 
 import { expect } from '@playwright/test';
 
@@ -33,6 +34,7 @@ export async function startPulseAudio() {
     [
       '-n',
       '--daemonize=no',
+      '--disable-shm',
       '--exit-idle-time=-1',
       '--log-level=error',
       ...modules.map((module) => `--load=${module}`),
@@ -53,4 +55,18 @@ export async function startPulseAudio() {
     throw error;
   }
   return { env, stop };
+}
+
+/** Starts recording the microphone. The result stops the recording and resolves to its samples. */
+export function startRecording(env) {
+  const recorder = spawn(
+    'parec',
+    ['--format=float32le', '--rate=48000', '--channels=1', '--latency-msec=100'],
+    { env },
+  );
+  const bytes = arrayBuffer(recorder.stdout);
+  return async function stopRecording() {
+    recorder.kill();
+    return new Float32Array(await bytes);
+  };
 }

@@ -55,6 +55,7 @@ export const de: typeof en = {
   stop: 'Generator stoppen',
   warnings: {
     highLevel: 'Dieser Pegel kann Lautsprecher und Gehör schädigen.',
+    belowLowCut: 'Der Hochpass gilt nicht für den Sinus. Dieser Ton liegt darunter.',
     bluetooth:
       'Die Ausgabe läuft über Bluetooth. Latenz und Codec verfälschen die Messung; ein Kabel oder eine WAV-Datei ist genauer.',
   },

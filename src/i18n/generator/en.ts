@@ -52,6 +52,7 @@ export const en = {
   stop: 'Stop the generator',
   warnings: {
     highLevel: 'This level can damage speakers and hearing.',
+    belowLowCut: 'The low cut does not apply to a sine. This tone is below it.',
     bluetooth:
       'The output is Bluetooth. Its delay and its codec skew the results; a cable or a WAV file is more exact.',
   },

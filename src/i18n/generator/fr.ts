@@ -55,6 +55,7 @@ export const fr: typeof en = {
   stop: 'Arrêter le générateur',
   warnings: {
     highLevel: 'Ce niveau peut abîmer les enceintes et l’audition.',
+    belowLowCut: 'Le coupe-bas ne s’applique pas au sinus. Ce son est en dessous.',
     bluetooth:
       'La sortie est en Bluetooth. Sa latence et son codec faussent les résultats ; un câble ou un fichier WAV est plus précis.',
   },

@@ -54,6 +54,7 @@ export const ko: typeof en = {
   stop: '제너레이터 정지',
   warnings: {
     highLevel: '이 레벨은 스피커와 청력을 손상시킬 수 있습니다.',
+    belowLowCut: '로우 컷은 사인파에 적용되지 않습니다. 이 톤은 컷보다 낮습니다.',
     bluetooth:
       '블루투스로 출력 중입니다. 지연과 코덱이 결과를 왜곡하므로 케이블이나 WAV 파일이 더 정확합니다.',
   },

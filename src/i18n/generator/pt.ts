@@ -54,6 +54,7 @@ export const pt: typeof en = {
   stop: 'Parar o gerador',
   warnings: {
     highLevel: 'Este nível pode danificar os alto-falantes e a audição.',
+    belowLowCut: 'O corte de graves não vale para a senoide. Este tom está abaixo dele.',
     bluetooth:
       'A saída é Bluetooth. A latência e o codec distorcem os resultados; um cabo ou um arquivo WAV é mais exato.',
   },

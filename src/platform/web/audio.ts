@@ -24,9 +24,9 @@ async function requestPermission(): Promise<PermissionStatus> {
 
 export function createAudioSystem(): AudioSystem {
   const events = new EventEmitter<{ event: [AudioEvent] }>();
-  const playback = new Playback();
   let playbackOutput: AudioDevice | null = null;
   const emitEvent = (event: AudioEvent): void => void events.emit('event', event);
+  const playback = new Playback(() => emitEvent('interrupted'));
   const getOutput = async (): Promise<AudioDevice | null> =>
     (await listDevices('audiooutput'))[0] ?? null;
 

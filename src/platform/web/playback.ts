@@ -1,9 +1,14 @@
 import type { StereoGains } from '../audio';
 
+/** Longer than any output's buffers. Closing a context discards the samples that are still in them. */
+const DRAIN_TIMEOUT_MS = 1000;
+
 interface Graph {
   context: AudioContext;
   left: GainNode;
   right: GainNode;
+  /** True when the latest ramp ends at zero on both channels. */
+  isFadedOut: boolean;
 }
 
 function rampGain({ gain, context }: GainNode, target: number, rampSeconds: number): void {
@@ -16,6 +21,11 @@ function rampGain({ gain, context }: GainNode, target: number, rampSeconds: numb
 /** Loops a computed buffer. An OscillatorNode would be 2 dB low at 20 kHz. */
 export class Playback {
   private graph: Graph | null = null;
+  private readonly onInterrupted: () => void;
+
+  constructor(onInterrupted: () => void) {
+    this.onInterrupted = onInterrupted;
+  }
 
   async start(samples: Float32Array, sampleRateHz: number): Promise<void> {
     await this.stop();
@@ -30,19 +40,25 @@ export class Playback {
     source.connect(right).connect(merger, 0, 1);
     merger.connect(context.destination);
     source.start();
-    this.graph = { context, left, right };
+    this.graph = { context, left, right, isFadedOut: true };
     await context.resume();
+    // Safari suspends a context during a call, and would resume it afterwards by itself.
+    context.addEventListener('statechange', () => {
+      if (this.graph?.context === context && context.state !== 'running') this.onInterrupted();
+    });
   }
 
   setGains(gains: StereoGains, rampSeconds: number): void {
     if (!this.graph) return;
     rampGain(this.graph.left, gains.left, rampSeconds);
     rampGain(this.graph.right, gains.right, rampSeconds);
+    this.graph.isFadedOut = gains.left === 0 && gains.right === 0;
   }
 
   async stop(): Promise<void> {
     const { graph } = this;
     this.graph = null;
-    await graph?.context.close();
+    if (graph?.isFadedOut) setTimeout(() => void graph.context.close(), DRAIN_TIMEOUT_MS);
+    else await graph?.context.close();
   }
 }

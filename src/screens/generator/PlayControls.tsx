@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { formatSignalName } from './signalLabels';
 
-/** Play and Stop, with the level warning beside them so that it cannot scroll out of view. */
+/** Play and Stop, with the safety warnings beside them so that these cannot scroll out of view. */
 export const PlayControls = observer(function PlayControls() {
   const { generator } = useStores();
   const locale = useLocale();
@@ -18,6 +18,7 @@ export const PlayControls = observer(function PlayControls() {
   return (
     <>
       {generator.isLevelHigh && <Banner message={t('generator.warnings.highLevel')} />}
+      {generator.isSineBelowLowCut && <Banner message={t('generator.warnings.belowLowCut')} />}
       {buildProgress !== null && (
         <ProgressBar label={t('generator.preparing')} fraction={buildProgress} />
       )}
