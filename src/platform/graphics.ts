@@ -1,10 +1,16 @@
-import type { Skia, SkTypeface } from '@shopify/react-native-skia';
+import type { Skia, SkPicture, SkTypeface } from '@shopify/react-native-skia';
+import type { JSXElementConstructor } from 'react';
 
 export type SkiaApi = typeof Skia;
+
+export interface PictureViewProps {
+  picture: SkPicture;
+  style: { position: 'absolute'; width: number; height: number };
+}
 
 export interface Graphics {
   skia: SkiaApi;
   typefaces: { regular: SkTypeface; semibold: SkTypeface };
-  /** False in a browser without WebGL, where a Skia view throws. Offscreen drawing still works. */
-  canShowViews: boolean;
+  /** Shows a picture on the screen. Null in a browser without WebGL. */
+  PictureView: JSXElementConstructor<PictureViewProps> | null;
 }

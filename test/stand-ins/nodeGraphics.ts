@@ -18,6 +18,6 @@ export async function loadNodeGraphics(): Promise<Graphics> {
   return {
     skia,
     typefaces: { regular: loadTypeface('Regular'), semibold: loadTypeface('SemiBold') },
-    canShowViews: true,
+    PictureView: null,
   };
 }

@@ -28,7 +28,7 @@ export const PlotOverlay = observer(function PlotOverlay() {
   const { plot, microphone, platform } = useStores();
   const { t } = useLocale();
   const isEmpty =
-    plot.legend.length === 0 && !microphone.isActive && platform.graphics.canShowViews;
+    plot.legend.length === 0 && !microphone.isActive && platform.graphics.PictureView !== null;
   return (
     <View style={styles.overlay}>
       <View style={styles.row}>

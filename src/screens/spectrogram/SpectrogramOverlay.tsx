@@ -17,7 +17,8 @@ export const SpectrogramOverlay = observer(function SpectrogramOverlay() {
   const { spectrogram, microphone, platform } = useStores();
   const { t } = useLocale();
   const { axes } = spectrogram;
-  const isEmpty = !spectrogram.hasContent && !microphone.isActive && platform.graphics.canShowViews;
+  const isEmpty =
+    !spectrogram.hasContent && !microphone.isActive && platform.graphics.PictureView !== null;
   return (
     <>
       {isEmpty && (

@@ -1,4 +1,3 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useIsFocused } from 'expo-router';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
 import { memo, type ReactNode } from 'react';
@@ -12,11 +11,12 @@ import { useMeasuredSize } from '../useLayout';
 import { usePicture } from './usePicture';
 
 /** The only component that renders for each frame. */
-const PictureView = memo(function PictureView({ drawing, size }: { drawing: Drawing; size: Size }) {
+const LivePicture = memo(function LivePicture({ drawing, size }: { drawing: Drawing; size: Size }) {
+  const { PictureView } = useStores().platform.graphics;
   const picture = usePicture(drawing, size, useIsFocused());
   // React's development build lists a prop that stops being undefined, here all of Skia's memory.
-  if (!picture) return null;
-  return <SkiaPictureView picture={picture} style={{ position: 'absolute', ...size }} />;
+  if (!picture || !PictureView) return null;
+  return <PictureView picture={picture} style={{ position: 'absolute', ...size }} />;
 });
 
 interface DrawingViewProps {
@@ -30,10 +30,10 @@ export function DrawingView({ drawing, style = styles.fill }: DrawingViewProps):
   const { graphics } = useStores().platform;
   const { t } = useLocale();
   const [size, handleLayout] = useMeasuredSize();
-  if (!graphics.canShowViews) return <EmptyState icon={MonitorX} message={t('plot.noWebGl')} />;
+  if (!graphics.PictureView) return <EmptyState icon={MonitorX} message={t('plot.noWebGl')} />;
   return (
     <View style={style} onLayout={handleLayout}>
-      {size && size.height > 0 && <PictureView drawing={drawing} size={size} />}
+      {size && size.height > 0 && <LivePicture drawing={drawing} size={size} />}
     </View>
   );
 }
