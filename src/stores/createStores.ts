@@ -58,6 +58,7 @@ export async function createStores(platform: Platform): Promise<Stores> {
   const tune = new TuneStore({ ...core, calibrations, references, generator });
   const plot = new PlotStore({
     ...core,
+    generator,
     getOverlays: () => [...references.overlays, ...tune.overlays],
   });
   const spectrogram = new SpectrogramStore(core);

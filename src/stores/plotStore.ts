@@ -7,6 +7,7 @@ import { drawSpectrum } from '../render/drawSpectrum';
 import type { Drawing } from '../render/painter';
 import type { LegendItem, PlotTrace, SpectrumScene } from '../render/scene';
 import type { AnalysisStore } from './analysisStore';
+import type { GeneratorStore } from './generatorStore';
 import type { LiveView } from './liveView';
 import type { MicrophoneStore } from './microphoneStore';
 import type { SettingsStore } from './settingsStore';
@@ -14,6 +15,8 @@ import { ViewportStore } from './viewportStore';
 
 /** In the FFT view the cursor snaps to the highest bin within this share of the width. */
 const CURSOR_SNAP_FRACTION = 0.02;
+/** The generator's fade-in plus most of the default average. */
+const GENERATOR_FIT_DELAY_MS = 1500;
 
 export interface LegendEntry extends LegendItem {
   isVisible: boolean;
@@ -27,6 +30,7 @@ interface Dependencies {
   settings: SettingsStore;
   microphone: MicrophoneStore;
   analysis: AnalysisStore;
+  generator: GeneratorStore;
   getOverlays(): readonly Overlay[];
 }
 
@@ -42,7 +46,7 @@ export class PlotStore implements LiveView {
   private isCurveOutOfView = false;
 
   constructor(dependencies: Dependencies) {
-    const { settings, microphone, analysis } = dependencies;
+    const { settings, microphone, analysis, generator } = dependencies;
     this.dependencies = dependencies;
     this.viewport = new ViewportStore(dependencies);
     makeAutoObservable<this, 'dependencies'>(this, {
@@ -51,6 +55,13 @@ export class PlotStore implements LiveView {
       drawing: false,
     });
     microphone.events.on('opened', () => this.requestAutoFit());
+    reaction(
+      () => generator.isPlaying,
+      (isPlaying) => {
+        if (isPlaying && this.isCurveOutOfView) this.requestAutoFit();
+      },
+      { delay: GENERATOR_FIT_DELAY_MS },
+    );
     reaction(
       () => [settings.values.mode, analysis.calibration.sensitivityDb],
       () => this.requestAutoFit(),
