@@ -1,4 +1,4 @@
-// Writes the images that app.json names into assets/.
+// Writes the images that app.json and the web manifest name into assets/.
 import { writeFileSync } from 'node:fs';
 
 import { loadNodeGraphics } from '../test/stand-ins/nodeGraphics';
@@ -12,6 +12,8 @@ const ICONS: Record<string, IconOptions> = {
   'adaptive-icon.png': { sizePx: 1024, glyphScale: ADAPTIVE_GLYPH_SCALE, style: 'transparent' },
   'monochrome-icon.png': { sizePx: 1024, glyphScale: ADAPTIVE_GLYPH_SCALE, style: 'monochrome' },
   'splash-icon.png': { sizePx: 1024, glyphScale: 0.56, style: 'transparent' },
+  'web-icon-192.png': { sizePx: 192, glyphScale: 0.56, style: 'opaque' },
+  'web-icon-512.png': { sizePx: 512, glyphScale: 0.56, style: 'opaque' },
   'favicon.png': { sizePx: 96, glyphScale: 0.8, style: 'opaque' },
 };
 

@@ -51,6 +51,8 @@ export const test = base.extend({
           viewport: { width: 390, height: 844 },
           locale: 'en-GB',
           permissions: ['microphone'],
+          // Only the offline test needs the whole app copied into the cache.
+          serviceWorkers: 'block',
           ...contextOptions,
         });
         if (initScript) await context.addInitScript(initScript);
