@@ -131,3 +131,11 @@ test('a pinch in time keeps a running view live', async () => {
   spectrogram.axes.applyTransform({ x: UNCHANGED, y: { from: 0.5, to: 0.5, zoom: 2 } });
   expect(spectrogram.getScene().ageAxis).toMatchObject({ min: 0, max: 5 });
 });
+
+test('another input returns a view of the past to the newest rows', async () => {
+  const { spectrogram, microphone } = await createRunningStores(tone);
+  await microphone.stop();
+  panFiveSecondsBack(spectrogram);
+  await microphone.selectInput(USB_INPUT);
+  expect(spectrogram.getScene().ageAxis.min).toBe(0);
+});

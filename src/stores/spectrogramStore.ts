@@ -51,7 +51,7 @@ export class SpectrogramStore implements LiveView {
   readonly colorRange: ColorRangeStore;
   private readonly history: HistoryStore;
   private readonly dependencies: HistoryDependencies;
-  private readonly screenTiles = new TileBuffer();
+  private screenTiles = new TileBuffer();
   private readonly redrawAtom = createAtom('spectrogram redraw');
   private cursor: SpectrogramPoint | null = null;
 
@@ -73,6 +73,9 @@ export class SpectrogramStore implements LiveView {
       () => history.recorder,
       () => {
         this.cursor = null;
+        // The old tiles would keep the previous history in memory.
+        this.screenTiles = new TileBuffer();
+        axes.returnToLive();
       },
     );
     dependencies.microphone.events.on('opened', () => axes.returnToLive());

@@ -23,6 +23,10 @@ interface BinMaximum {
   power: number;
 }
 
+interface RowMaximum extends BinMaximum {
+  row: number;
+}
+
 /** Null in digital silence. */
 export function getPointLevelDb(
   { frequencyHz, power }: Omit<SpectrogramPoint, 'time'>,
@@ -55,13 +59,29 @@ export function findHighestBin(
 }
 
 /** Interpolates a local maximum between bins, as the peak reading does. Other bins are unchanged. */
-function refineMaximum(history: SpectrogramHistory, row: number, maximum: BinMaximum): BinMaximum {
-  const { bin, power } = maximum;
+function refineMaximum(history: SpectrogramHistory, maximum: RowMaximum): BinMaximum {
+  const { row, bin, power } = maximum;
   const { windowName, binCount } = history.getFormat(row);
   const getPower = (index: number): number => history.powers[history.getOffset(row) + index];
   const isLocalMaximum =
     bin > 0 && bin < binCount - 1 && power > getPower(bin - 1) && power >= getPower(bin + 1);
   return isLocalMaximum ? new ToneEstimator(windowName).estimateTone(bin, getPower) : maximum;
+}
+
+/** The highest bin inside both ranges, searching every `rowStep`th row. Null without any bin. */
+export function findStrongestBin(
+  history: SpectrogramHistory,
+  timeRange: Range,
+  rangeHz: Range,
+  rowStep = 1,
+): RowMaximum | null {
+  const { firstRow, endRow } = history.findRowsIn(timeRange);
+  let strongest: RowMaximum | null = null;
+  for (let row = firstRow; row < endRow; row += rowStep) {
+    const maximum = findHighestBin(history, row, rangeHz);
+    if (maximum && (!strongest || maximum.power > strongest.power)) strongest = { ...maximum, row };
+  }
+  return strongest;
 }
 
 /** The strongest component inside both ranges, or null where nothing is recorded. */
@@ -70,18 +90,9 @@ export function findStrongestPoint(
   timeRange: Range,
   rangeHz: Range,
 ): SpectrogramPoint | null {
-  const { firstRow, endRow } = history.findRowsIn(timeRange);
-  let strongest: BinMaximum | null = null;
-  let strongestRow = firstRow;
-  for (let row = firstRow; row < endRow; row++) {
-    const maximum = findHighestBin(history, row, rangeHz);
-    if (maximum && (!strongest || maximum.power > strongest.power)) {
-      strongest = maximum;
-      strongestRow = row;
-    }
-  }
+  const strongest = findStrongestBin(history, timeRange, rangeHz);
   if (!strongest) return null;
-  const { bin, power } = refineMaximum(history, strongestRow, strongest);
-  const frequencyHz = bin * history.getFormat(strongestRow).binWidthHz;
-  return { time: history.getCenterTime(strongestRow), frequencyHz, power };
+  const { bin, power } = refineMaximum(history, strongest);
+  const frequencyHz = bin * history.getFormat(strongest.row).binWidthHz;
+  return { time: history.getCenterTime(strongest.row), frequencyHz, power };
 }

@@ -4,7 +4,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { loadNodeGraphics } from '../../../test/stand-ins/nodeGraphics';
 import { getStandardWeightingDb } from '../../../test/support/measure';
 import { renderPixels } from '../../../test/support/pixels';
-import { createSine } from '../../../test/support/signals';
+import { createPinkNoise, createSine, mixSignals } from '../../../test/support/signals';
 import { createClicks, findBrightCenters } from '../../../test/support/spectrogram';
 import { createRunningStores } from '../../../test/support/stores';
 import { FFT_SIZES } from '../../measurement/settings';
@@ -96,6 +96,17 @@ test.each(FFT_SIZES)('clicks are 1 s apart at %i points', async (fftSize) => {
   const toleranceSeconds = fftSize / 8 / 48000 + 0.035; // Half a hop and two pixels.
   expectClicksOneSecondApart(listClickIntervalsSeconds(spectrogram), 8, toleranceSeconds);
 });
+
+test.each([1024, 32768])(
+  'the automatic colors separate clicks from noise at %i points',
+  async (fftSize) => {
+    const { audio, spectrogram } = await createClickStores(fftSize);
+    spectrogram.colorRange.setAutomatic(true);
+    audio.pushSamples(mixSignals(createClicks(6), createPinkNoise({ levelDbfs: -70, seconds: 6 })));
+    spectrogram.fitView();
+    expect(listClickIntervalsSeconds(spectrogram)).toHaveLength(4);
+  },
+);
 
 test('every click of a minute is visible when 64 rows share a line', async () => {
   const { audio, spectrogram } = await createClickStores(1024);

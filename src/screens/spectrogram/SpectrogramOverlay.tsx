@@ -9,8 +9,7 @@ import { useLocale, useStores } from '../../ui/appContext';
 import { EmptyState } from '../../ui/EmptyState';
 import { OverlayButton } from '../../ui/plot/OverlayButton';
 
-/** Clears the time labels and the color key. */
-const SIDE_MARGIN = 48;
+const COLOR_KEY_CLEARANCE = 54;
 
 /** The buttons and the hint that lie on top of the spectrogram. */
 export const SpectrogramOverlay = observer(function SpectrogramOverlay() {
@@ -47,7 +46,7 @@ const styles = StyleSheet.create({
   buttons: {
     position: 'absolute',
     top: 0,
-    right: SIDE_MARGIN,
+    right: COLOR_KEY_CLEARANCE,
     flexDirection: 'row',
     gap: SPACING.sm,
     pointerEvents: 'box-none',

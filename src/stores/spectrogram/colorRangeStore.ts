@@ -13,6 +13,8 @@ const MIN_SPAN_DB = 10;
 const FITTED_SPAN_DB: Range = { min: 50, max: 90 };
 const FIT_STEP_DB = 5;
 const FIT_HEADROOM_DB = 2;
+/** Keeps the quietest band's noise distinguishable from black. */
+const FIT_FLOOR_MARGIN_DB = 5;
 
 interface Dependencies extends HistoryDependencies {
   history: HistoryStore;
@@ -118,7 +120,7 @@ export class ColorRangeStore {
       limitsDb.max,
     );
     const spanDb = clampValue(
-      roundUpToFitStep(max - levelsDb.min),
+      roundUpToFitStep(max - levelsDb.min + FIT_FLOOR_MARGIN_DB),
       FITTED_SPAN_DB.min,
       FITTED_SPAN_DB.max,
     );
