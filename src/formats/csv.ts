@@ -1,3 +1,4 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 
 import type { SlicedTask } from '../dsp/slicedTask';
@@ -27,5 +28,5 @@ export function* encodeCsv({ columns, rowCount, getRow }: CsvTable): SlicedTask<
     parts.push(formatRows(Array.from({ length }, (_, offset) => getRow(startIndex + offset))));
     yield (startIndex + length) / rowCount;
   }
-  return new TextEncoder().encode(parts.join(''));
+  return utf8fromStringLoose(parts.join(''));
 }

@@ -54,7 +54,10 @@ export function parseFrequency(text: string, decimalMark: DecimalMark): number {
 /** The trimmed, unquoted cells, from the first one that is not empty. */
 function splitCells(line: string, delimiter: string): string[] {
   const text = delimiter === ' ' ? line.replace(/\s+/g, ' ') : line;
-  const [rawCells = []] = parse<string[]>(text, { delimiter, newline: '\n' }).data;
+  // Setting up the CSV parser costs more than the rest of a row, and only quotes need it.
+  const rawCells = text.includes('"')
+    ? parse<string[]>(text, { delimiter, newline: '\n' }).data[0]
+    : text.split(delimiter);
   const cells = rawCells.map((cell) => cell.trim());
   return cells.slice(cells.findIndex(Boolean));
 }

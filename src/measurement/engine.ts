@@ -80,8 +80,9 @@ export class Engine {
       keys.some((key) => settings[key] !== previous[key]);
     this.settings = settings;
 
-    if (hasChanged('fftSize', 'window', 'averaging')) this.trace = this.createTrace();
-    else if (hasChanged('weighting')) this.trace.setGain(this.spectralGain);
+    if (hasChanged('weighting')) this.trace.setGain(this.spectralGain);
+    if (hasChanged('fftSize')) this.trace = this.createTrace();
+    else if (hasChanged('window', 'averaging')) this.trace = this.createTrace(this.trace.gains);
     this.trace.isVisible = settings.mode === 'fft';
     if (hasChanged('mode', 'peakHold')) this.trace.clearHold();
 
@@ -184,9 +185,9 @@ export class Engine {
     return this.isRunning ? 'latestStored' : 'oldestStored';
   }
 
-  private createTrace(): Trace {
+  private createTrace(binGains?: Float32Array): Trace {
     const { sampleRateHz, spectralGain: gain, firstFrame } = this;
-    return new Trace(this.history, { ...this.settings, sampleRateHz, gain, firstFrame });
+    return new Trace(this.history, { ...this.settings, sampleRateHz, gain, binGains, firstFrame });
   }
 
   private createBands(): BandAnalyzer | null {

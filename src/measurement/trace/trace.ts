@@ -15,6 +15,8 @@ const MIN_UPDATES_PER_SECOND = 30;
 export interface TraceOptions extends Pick<EngineSettings, 'fftSize' | 'window' | 'averaging'> {
   sampleRateHz: number;
   gain: SpectralGain;
+  /** `createBinGains` of `gain`, where an earlier trace of the same size has computed it. */
+  binGains?: Float32Array;
   firstFrame: FirstFrame;
 }
 
@@ -65,7 +67,7 @@ export class Trace {
       hopSamples / Math.ceil(hopSeconds * MIN_UPDATES_PER_SECOND),
     );
     this.gain = options.gain;
-    this.gains = createBinGains(options.gain, fftSize, sampleRateHz);
+    this.gains = options.binGains ?? createBinGains(options.gain, fftSize, sampleRateHz);
     while (this.readNextFrame());
   }
 
