@@ -37,7 +37,21 @@ function narrowStep(step: Step): Step {
   return { ...step, x: step.x + gap / 2, width: step.width - gap };
 }
 
-function drawBars(painter: Painter, { area }: PlotFrame, steps: Step[], color: string): void {
+/** The sides lie on whole pixels, so that they need no anti-aliasing. */
+function drawSolidBars(painter: Painter, { area }: PlotFrame, steps: Step[], color: string): void {
+  const pixelRatio = painter.options.videoPixelRatio ?? 1;
+  const snapToPixel = (x: number): number => Math.round(x * pixelRatio) / pixelRatio;
+  for (const { x, y, width, opacity } of steps.map(narrowStep)) {
+    const left = snapToPixel(x);
+    const right = Math.max(snapToPixel(x + width), left + 1 / pixelRatio);
+    const height = Math.max(0, area.y + area.height - y);
+    painter.fillRect({ x: left, y, width: right - left, height }, color, opacity);
+  }
+}
+
+function drawBars(painter: Painter, frame: PlotFrame, steps: Step[], color: string): void {
+  if (painter.isVideoFrame) return drawSolidBars(painter, frame, steps, color);
+  const { area } = frame;
   // The lower corners lie outside the clip.
   const bottomY = area.y + area.height + BAR_RADIUS;
   painter.drawWithGradient(area, [color, `${color}38`], (paint) => {

@@ -32,7 +32,7 @@ export function drawLineTrace(painter: Painter, frame: PlotFrame, trace: PlotTra
     );
     return;
   }
-  if (trace.style === 'live') {
+  if (trace.style === 'live' && !painter.isVideoFrame) {
     painter.drawWithGradient(area, [`${color}70`, `${color}14`], (paint) =>
       fillArea(painter, points, ({ y }) => Math.max(y, area.y + area.height), paint),
     );

@@ -17,6 +17,11 @@ export interface PainterOptions {
   locale: Locale;
   /** Keeps unchanged layers between the frames of one view. */
   layerCache?: LayerCache;
+  /**
+   * Pixels per point of a video frame, and absent otherwise. A frame is drawn on the CPU, where a
+   * browser takes about 100 ms for a plot-sized gradient or scaled image, so it uses neither.
+   */
+  videoPixelRatio?: number;
 }
 
 export interface TextStyle {
@@ -49,6 +54,10 @@ export class Painter {
     this.theme = options.theme;
     this.locale = options.locale;
     this.resources = getSkiaResources(options.graphics);
+  }
+
+  get isVideoFrame(): boolean {
+    return this.options.videoPixelRatio !== undefined;
   }
 
   /** A shared paint, valid until the next call. */

@@ -23,9 +23,10 @@ export function listColors(name: ColorMapName, colorCount: number): string[] {
   );
 }
 
-function createPalette(name: ColorMapName): Int32Array {
-  const bytes = new DataView(new ArrayBuffer(4 * PALETTE_SIZE));
-  listColors(name, PALETTE_SIZE).forEach((color, index) => {
+/** One opaque pixel per "#rrggbb" color, with its bytes in RGBA order. */
+export function convertColorsToPixels(colors: readonly string[]): Int32Array {
+  const bytes = new DataView(new ArrayBuffer(4 * colors.length));
+  colors.forEach((color, index) => {
     bytes.setUint32(4 * index, parseInt(`${color.slice(1)}ff`, 16));
   });
   return new Int32Array(bytes.buffer);
@@ -35,5 +36,5 @@ const palettes: Partial<Record<ColorMapName, Int32Array>> = {};
 
 /** PALETTE_SIZE opaque pixels whose bytes are in RGBA order. */
 export function getPalette(name: ColorMapName): Int32Array {
-  return (palettes[name] ??= createPalette(name));
+  return (palettes[name] ??= convertColorsToPixels(listColors(name, PALETTE_SIZE)));
 }
