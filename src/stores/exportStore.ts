@@ -87,16 +87,21 @@ export class ExportStore {
       });
   }
 
-  async exportPicture(viewName: LiveViewName, orientation: PictureOrientation): Promise<boolean> {
-    const problem = this.findPictureProblem(viewName);
-    if (problem) return this.refuseExport(problem);
+  /** The bytes of a 1080p PNG of `createPictureDrawing`. */
+  renderPicture(viewName: LiveViewName, orientation: PictureOrientation): SlicedTask<Uint8Array> {
     const { theme, locale } = this.dependencies.settings;
     const options = { graphics: this.dependencies.platform.graphics, theme, locale };
     const drawing = this.createPictureDrawing(viewName);
+    return renderPng(drawing, PICTURE_SIZES[orientation], PNG_PIXEL_RATIO, options);
+  }
+
+  async exportPicture(viewName: LiveViewName, orientation: PictureOrientation): Promise<boolean> {
+    const problem = this.findPictureProblem(viewName);
+    if (problem) return this.refuseExport(problem);
     return this.exportFile(
       createFileName(this.getFileSubject(viewName), new Date(), 'png'),
       'image/png',
-      renderPng(drawing, PICTURE_SIZES[orientation], PNG_PIXEL_RATIO, options),
+      this.renderPicture(viewName, orientation),
     );
   }
 

@@ -1,1 +1,52 @@
-export const en = {};
+export const en = {
+  title: 'Capture',
+  latest: 'Last capture',
+  recording: 'Recording {{time}}',
+  stopRecording: 'Stop recording',
+  photo: {
+    title: 'Photo',
+    description: 'Photo of the analysis',
+    failed: 'The photo could not be saved. Try again.',
+    deleteQuestion: 'Delete this photo?',
+  },
+  video: {
+    title: 'Video',
+    detail: 'With sound, up to 10 minutes',
+    description: 'Video of the analysis',
+    failed: 'The recording failed and no video was saved. Try again.',
+    deleteQuestion: 'Delete this video?',
+  },
+  notices: {
+    noSpace: 'Not enough storage: this needs {{megabytes}} MB. Free some space and try again.',
+    timeLimit: 'The recording ended at its limit of 10 minutes. Find it under Capture.',
+    endedEarly: 'The recording was interrupted. Find what was recorded under Capture.',
+    shareFailed: 'The file could not be exported. Try again.',
+  },
+  review: {
+    title: 'Capture review',
+    empty: 'Nothing captured yet. Go back and press Capture to take a photo or a video.',
+    interrupted: 'The recording ended because the app was interrupted or left the screen.',
+    unreadable: 'This file cannot be shown here. Try it in another app, or capture again.',
+    saveToPhotos: 'Save to Photos',
+    shareSheet: 'Share',
+    download: 'Download',
+    others: 'Other captures in the app',
+    notSaved: 'Kept until you save or delete it',
+  },
+  status: {
+    unsaved: 'Not in Photos yet.',
+    saving: 'Saving to Photos…',
+    saved: 'Saved to Photos',
+    denied:
+      'Not saved: the app may not add to Photos. Share it instead, or allow access in the settings.',
+    storageFull: 'Not saved to Photos: the storage is full. Free some space and try again.',
+    failed: 'Saving to Photos failed. Try again, or share it instead.',
+    notDownloaded: 'Only in this browser so far. Download it to keep it.',
+    downloaded: 'Download started. Your next capture replaces the app’s copy.',
+  },
+  delete: {
+    onlyCopy: 'Unless you have shared it, this is the only copy.',
+    photoLibrary: 'The copy in Photos stays.',
+    downloads: 'A downloaded copy stays.',
+  },
+};

@@ -10,6 +10,7 @@ import {
 } from 'mediabunny';
 
 import type { ClipOptions, ClipWriter } from '../media';
+import { TaskQueue } from '../taskQueue';
 import { deleteFile, openWritable } from './privateFiles';
 import { rethrowStorageError } from './storageErrors';
 
@@ -30,6 +31,8 @@ export async function startClip(options: ClipOptions): Promise<ClipWriter> {
   output.addVideoTrack(video);
   output.addAudioTrack(audio);
   await output.start();
+  // Callers do not await `addAudio`, and a source takes one sample at a time.
+  const audioQueue = new TaskQueue();
   let sampleCount = 0;
 
   return {
@@ -42,8 +45,8 @@ export async function startClip(options: ClipOptions): Promise<ClipWriter> {
         timestamp,
       });
       sampleCount += samples.length;
-      return audio
-        .add(sample)
+      return audioQueue
+        .enqueueTask(() => audio.add(sample))
         .catch(rethrowStorageError)
         .finally(() => sample.close());
     },

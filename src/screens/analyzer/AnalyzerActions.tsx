@@ -8,6 +8,7 @@ import { StartStopButton } from '../../ui/readouts/StartStopButton';
 import { Sheet } from '../../ui/Sheet';
 import { useSheet } from '../../ui/SheetHost';
 import { useWindowLayout } from '../../ui/useLayout';
+import { CaptureButton } from '../capture/CaptureButton';
 import { ExportButton } from '../export/ExportButton';
 import { GeneratorButton } from '../generator/GeneratorButton';
 import { FreezeButton } from '../references/FreezeButton';
@@ -46,7 +47,10 @@ export function AnalyzerActions(): ReactNode {
           />
         </>
       ) : (
-        <ExportButton view="analyzer" />
+        <>
+          <CaptureButton view="analyzer" />
+          <ExportButton view="analyzer" />
+        </>
       )}
     </ActionBar>
   );

@@ -6,6 +6,7 @@ import { ActionBar, ActionButton } from '../../ui/ActionBar';
 import { useLocale } from '../../ui/appContext';
 import { Sheet } from '../../ui/Sheet';
 import { useSheet } from '../../ui/SheetHost';
+import { CaptureButton } from '../capture/CaptureButton';
 import { ExportButton } from '../export/ExportButton';
 import { TABS } from '../shell/tabs';
 
@@ -27,6 +28,7 @@ export function MoreSheet(): ReactNode {
           label={t('common.spectrogram')}
           onPress={() => openRoute('spectrogram')}
         />
+        <CaptureButton view="analyzer" />
         <ExportButton view="analyzer" />
       </ActionBar>
       <ActionBar>

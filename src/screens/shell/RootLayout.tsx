@@ -8,6 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useLocale, useStores, useTheme } from '../../ui/appContext';
 import { SheetHost } from '../../ui/SheetHost';
+import { CaptureActivity } from '../capture/CaptureActivity';
 import { GeneratorActivity } from '../generator/GeneratorActivity';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 
@@ -26,6 +27,7 @@ export const RootLayout = observer(function RootLayout() {
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <SafeAreaView style={styles.fill}>
             <View role="main" style={styles.fill}>
+              <CaptureActivity />
               <GeneratorActivity />
               {settings.values.isOnboarded ? (
                 <Stack screenOptions={{ headerShown: false, contentStyle: background }} />

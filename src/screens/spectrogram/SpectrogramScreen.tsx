@@ -11,6 +11,7 @@ import { MicrophoneBanner } from '../../ui/readouts/MicrophoneBanner';
 import { StartStopButton } from '../../ui/readouts/StartStopButton';
 import { useWindowLayout } from '../../ui/useLayout';
 import { WhileFocused } from '../../ui/WhileFocused';
+import { CaptureButton } from '../capture/CaptureButton';
 import { ExportButton } from '../export/ExportButton';
 import { GeneratorButton } from '../generator/GeneratorButton';
 import { SpectrogramHeader } from './SpectrogramHeader';
@@ -43,6 +44,7 @@ export function SpectrogramScreen(): ReactNode {
           />
           <GeneratorButton />
           <StartStopButton />
+          <CaptureButton view="spectrogram" />
           <ExportButton view="spectrogram" />
         </ActionBar>
       </View>
