@@ -2,20 +2,40 @@ import type { StereoGains } from '../audio';
 
 /** Longer than any output's buffers. Closing a context discards the samples that are still in them. */
 const DRAIN_TIMEOUT_MS = 1000;
+/** The audio thread renders a whole buffer at a time, and would skip the start of an earlier ramp. */
+const LOOKAHEAD_SECONDS = 0.1;
 
 interface Graph {
   context: AudioContext;
-  left: GainNode;
-  right: GainNode;
+  left: ChannelGain;
+  right: ChannelGain;
   /** True when the latest ramp ends at zero on both channels. */
   isFadedOut: boolean;
 }
 
-function rampGain({ gain, context }: GainNode, target: number, rampSeconds: number): void {
-  const { value } = gain;
-  gain.cancelScheduledValues(0);
-  gain.setValueAtTime(value, context.currentTime);
-  gain.linearRampToValueAtTime(target, context.currentTime + rampSeconds);
+/** A gain whose ramps join without a step, also when one replaces another that is in progress. */
+class ChannelGain {
+  readonly node: GainNode;
+  private ramp = { startTime: 0, seconds: 1, from: 0, to: 0 };
+
+  constructor(context: AudioContext) {
+    this.node = new GainNode(context, { gain: 0 });
+  }
+
+  startRamp(target: number, seconds: number): void {
+    const { gain, context } = this.node;
+    const startTime = context.currentTime + LOOKAHEAD_SECONDS;
+    const startValue = this.getValueAt(startTime);
+    gain.cancelScheduledValues(startTime);
+    gain.linearRampToValueAtTime(startValue, startTime);
+    gain.linearRampToValueAtTime(target, startTime + seconds);
+    this.ramp = { startTime, seconds, from: startValue, to: target };
+  }
+
+  private getValueAt(time: number): number {
+    const { startTime, seconds, from, to } = this.ramp;
+    return time >= startTime + seconds ? to : from + ((to - from) * (time - startTime)) / seconds;
+  }
 }
 
 /** Loops a computed buffer. An OscillatorNode would be 2 dB low at 20 kHz. */
@@ -33,11 +53,11 @@ export class Playback {
     const buffer = context.createBuffer(1, samples.length, sampleRateHz);
     buffer.getChannelData(0).set(samples);
     const source = new AudioBufferSourceNode(context, { buffer, loop: true });
-    const left = new GainNode(context, { gain: 0 });
-    const right = new GainNode(context, { gain: 0 });
+    const left = new ChannelGain(context);
+    const right = new ChannelGain(context);
     const merger = new ChannelMergerNode(context, { numberOfInputs: 2 });
-    source.connect(left).connect(merger, 0, 0);
-    source.connect(right).connect(merger, 0, 1);
+    source.connect(left.node).connect(merger, 0, 0);
+    source.connect(right.node).connect(merger, 0, 1);
     merger.connect(context.destination);
     source.start();
     this.graph = { context, left, right, isFadedOut: true };
@@ -50,8 +70,8 @@ export class Playback {
 
   setGains(gains: StereoGains, rampSeconds: number): void {
     if (!this.graph) return;
-    rampGain(this.graph.left, gains.left, rampSeconds);
-    rampGain(this.graph.right, gains.right, rampSeconds);
+    this.graph.left.startRamp(gains.left, rampSeconds);
+    this.graph.right.startRamp(gains.right, rampSeconds);
     this.graph.isFadedOut = gains.left === 0 && gains.right === 0;
   }
 
