@@ -4,11 +4,11 @@ import type { SweepLaw } from '../../dsp/signals/sweep';
 import type { StereoGains } from '../../platform/audio';
 
 export const WAVEFORMS = ['pink', 'white', 'sine', 'sweep'] as const;
-export type Waveform = (typeof WAVEFORMS)[number];
+type Waveform = (typeof WAVEFORMS)[number];
 
 /** `inverted` plays both sides, the right one with inverted polarity. */
 export const SIDES = ['left', 'right', 'both', 'inverted'] as const;
-export type Side = (typeof SIDES)[number];
+type Side = (typeof SIDES)[number];
 
 export const NUMBER_SETTINGS = [
   'frequencyHz',
