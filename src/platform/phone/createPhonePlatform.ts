@@ -1,4 +1,4 @@
-import type { NativeModules } from '../../../modules/audio-io/types';
+import type { AudioIoModule, ClipEncoderModule } from '../../../modules/audio-io/types';
 import type { Graphics } from '../graphics';
 import type { Platform } from '../platform';
 import { createAudioSystem } from './audio';
@@ -8,8 +8,15 @@ import { FileDocumentStore } from './documents';
 import { createExpoDisk } from './expoDisk';
 import { pickFile } from './filePicker';
 import { createLocalFiles } from './localFiles';
-import { createPhotoLibrary } from './photoLibrary';
+import { createPhotoLibrary, type MediaLibrary } from './photoLibrary';
 import { createPrinter, shareFile } from './sharing';
+
+/** The modules that exist only in a native build. */
+interface NativeModules {
+  audioIo: AudioIoModule;
+  clipEncoder: ClipEncoderModule;
+  mediaLibrary: MediaLibrary;
+}
 
 export function createPhonePlatform(modules: NativeModules, graphics: Graphics): Platform {
   const disk = createExpoDisk();
@@ -23,7 +30,7 @@ export function createPhonePlatform(modules: NativeModules, graphics: Graphics):
       pickFile,
     },
     clipEncoder: createClipEncoder(modules.clipEncoder, disk),
-    photoLibrary: createPhotoLibrary(disk),
+    photoLibrary: createPhotoLibrary(modules.mediaLibrary, disk),
     printer: createPrinter(disk),
     graphics,
     device: createDevice(modules.audioIo),

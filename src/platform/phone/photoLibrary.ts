@@ -1,16 +1,18 @@
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import type * as ExpoMediaLibrary from 'expo-media-library';
 
 import type { PhotoLibrary } from '../media';
 import type { Disk } from './disk';
 import { runWrite } from './storageErrors';
 
-export function createPhotoLibrary(disk: Disk): PhotoLibrary {
+export type MediaLibrary = Pick<typeof ExpoMediaLibrary, 'Asset' | 'requestPermissionsAsync'>;
+
+export function createPhotoLibrary(mediaLibrary: MediaLibrary, disk: Disk): PhotoLibrary {
   return {
     async saveFile(file) {
       const isWriteOnly = true;
-      const { granted } = await requestPermissionsAsync(isWriteOnly);
+      const { granted } = await mediaLibrary.requestPermissionsAsync(isWriteOnly);
       if (!granted) return 'denied';
-      await runWrite(disk, () => Asset.create(disk.getUri(file)));
+      await runWrite(disk, () => mediaLibrary.Asset.create(disk.getUri(file)));
       return 'saved';
     },
   };
