@@ -5,7 +5,6 @@ import { cpSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { before, test } from 'node:test';
 
-import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import moduleConfig from '../../modules/audio-io/expo-module.config.json';
@@ -23,8 +22,12 @@ const PURPOSE_KEYS = [
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest;
 
-function readInfoPlist(): Record<string, unknown> {
-  return plist.parse(readFileSync(join(IOS_DIRECTORY, 'Info.plist'), 'utf8'));
+function readInfoPlist(): string {
+  return readFileSync(join(IOS_DIRECTORY, 'Info.plist'), 'utf8');
+}
+
+function findPurposeKeys(text: string): string[] {
+  return text.match(/NS\w+UsageDescription/g) ?? [];
 }
 
 function readManifest(sourceSet: 'main' | 'release'): Promise<Manifest> {
@@ -69,7 +72,7 @@ for (const platform of ['apple', 'android'] as const) {
 }
 
 test('iOS declares only the microphone and Photos purposes', () => {
-  const purposeKeys = Object.keys(readInfoPlist()).filter((key) => key.endsWith('UsageDescription'));
+  const purposeKeys = findPurposeKeys(readInfoPlist());
   // expo-dev-client adds this one for Metro, with a build phase that strips it from a release.
   const releaseKeys = purposeKeys.filter((key) => key !== 'NSLocalNetworkUsageDescription');
   assert.deepEqual(releaseKeys.sort(), PURPOSE_KEYS);
@@ -78,17 +81,17 @@ test('iOS declares only the microphone and Photos purposes', () => {
 test('iOS has each purpose string in each language', () => {
   for (const language of LANGUAGES) {
     const path = join(IOS_DIRECTORY, `Supporting/${language}.lproj/InfoPlist.strings`);
-    assert.deepEqual(readFileSync(path, 'utf8').match(/NS\w+UsageDescription/g), PURPOSE_KEYS);
+    assert.deepEqual(findPurposeKeys(readFileSync(path, 'utf8')), PURPOSE_KEYS);
   }
 });
 
 test('iOS declares no background mode', () => {
-  assert.equal(readInfoPlist().UIBackgroundModes, undefined);
+  assert.doesNotMatch(readInfoPlist(), /UIBackgroundModes/);
 });
 
 test('iOS allows portrait and landscape', () => {
-  const orientations = String(readInfoPlist().UISupportedInterfaceOrientations);
-  assert.match(orientations, /Portrait.*LandscapeLeft.*LandscapeRight/);
+  const entry = readInfoPlist().match(/UISupportedInterfaceOrientations<.*?<\/array>/s);
+  assert.match(String(entry), /Portrait.*LandscapeLeft.*LandscapeRight/s);
 });
 
 test('iOS targets iPhone and iPad', () => {
