@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { Skia } from '@shopify/react-native-skia';
+import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
 
 import { createPhonePlatform } from '../../src/platform/phone/createPhonePlatform';
 import { ScriptedAudioIo } from '../stand-ins/scriptedAudioIo';
@@ -14,7 +14,7 @@ export function createTestPhonePlatform() {
   const audioIo = new ScriptedAudioIo();
   const platform = createPhonePlatform(
     { audioIo, clipEncoder: new ScriptedClipEncoder() },
-    { skia: Skia, typefaces: { regular: typeface, semibold: typeface }, canShowViews: true },
+    { skia: Skia, typefaces: { regular: typeface, semibold: typeface }, PictureView: SkiaPictureView },
   );
   return { platform, audioIo };
 }
