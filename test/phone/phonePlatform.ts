@@ -14,7 +14,11 @@ export function createTestPhonePlatform() {
   const audioIo = new ScriptedAudioIo();
   const platform = createPhonePlatform(
     { audioIo, clipEncoder: new ScriptedClipEncoder() },
-    { skia: Skia, typefaces: { regular: typeface, semibold: typeface }, PictureView: SkiaPictureView },
+    {
+      skia: Skia,
+      typefaces: { regular: typeface, semibold: typeface },
+      PictureView: SkiaPictureView,
+    },
   );
   return { platform, audioIo };
 }

@@ -35,7 +35,9 @@ function advanceTimers() {
 async function layOutViews() {
   const views = screen.UNSAFE_root.findAll((node) => node.type === 'View' && node.props.onLayout);
   for (const view of views) {
-    await act(async () => view.props.onLayout({ nativeEvent: { layout: VIEW_LAYOUT }, persist() {} }));
+    await act(async () =>
+      view.props.onLayout({ nativeEvent: { layout: VIEW_LAYOUT }, persist() {} }),
+    );
   }
   await advanceTimers();
 }

@@ -56,7 +56,8 @@ function resolveAutolinking(platform: 'apple' | 'android'): string {
 
 before(() => {
   rmSync(PROJECT_DIRECTORY, { recursive: true, force: true });
-  for (const name of PROJECT_FILES) cpSync(name, join(PROJECT_DIRECTORY, name), { recursive: true });
+  for (const name of PROJECT_FILES)
+    cpSync(name, join(PROJECT_DIRECTORY, name), { recursive: true });
   symlinkSync(resolve('node_modules'), join(PROJECT_DIRECTORY, 'node_modules'));
   const options = ['--no-install', '--template', resolve('node_modules/expo/template.tgz')];
   execFileSync('npm', ['run', '-s', 'expo', '--', 'prebuild', PROJECT_DIRECTORY, ...options]);

@@ -46,15 +46,18 @@ describe('a save', () => {
     expect(await readAfterRestart(disk)).toEqual(NEW_STATE);
   });
 
-  test.each(UNCOMMITTED_STEPS)('on a full disk at "%s" is reported and changes nothing', async (step) => {
-    const { disk, notices, collection } = await createCollectionWithOldItem();
-    disk.freeBytes = 0;
-    disk.failStep(SAVE_STEPS.indexOf(step));
-    await collection.updateItem('a', () => NEW_ITEM);
-    expect(notices.current.getText(LOCALE)).toBe(LOCALE.t('notices.storageFull'));
-    expect({ items: collection.items, paths: disk.paths }).toEqual(OLD_STATE);
-    expect(await readAfterRestart(disk)).toEqual(OLD_STATE);
-  });
+  test.each(UNCOMMITTED_STEPS)(
+    'on a full disk at "%s" is reported and changes nothing',
+    async (step) => {
+      const { disk, notices, collection } = await createCollectionWithOldItem();
+      disk.freeBytes = 0;
+      disk.failStep(SAVE_STEPS.indexOf(step));
+      await collection.updateItem('a', () => NEW_ITEM);
+      expect(notices.current.getText(LOCALE)).toBe(LOCALE.t('notices.storageFull'));
+      expect({ items: collection.items, paths: disk.paths }).toEqual(OLD_STATE);
+      expect(await readAfterRestart(disk)).toEqual(OLD_STATE);
+    },
+  );
 
   test.each(UNCOMMITTED_STEPS)('killed at "%s" leaves only the old data', async (step) => {
     const { disk, collection } = await createCollectionWithOldItem();
