@@ -1,6 +1,5 @@
 import { readdirSync } from 'node:fs';
 
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { createStores } from '../../src/stores/createStores';

@@ -1,5 +1,4 @@
 // The adapters on expo-file-system's JavaScript layer and the in-memory module that it ships.
-import { expect, test } from '@jest/globals';
 import { File } from 'expo-file-system';
 
 import { writeFile } from '../../src/storage/fileExport';

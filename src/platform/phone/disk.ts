@@ -7,7 +7,7 @@ export interface DiskFile {
   name: string;
 }
 
-export interface DiskFileHandle {
+interface DiskFileHandle {
   writeBytes(bytes: Uint8Array): void;
   close(): void;
 }
