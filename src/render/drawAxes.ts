@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale';
 import type { Band } from '../measurement/curve';
 import { createFrequencyTicks } from './frequencyTicks';
 import type { Painter, TextStyle } from './painter';
-import { getLevelY, type PlotFrame } from './scene';
+import { getLevelY, type LevelFrame, type PlotFrame } from './scene';
 
 const LEVEL_TICK_SPACING = 40;
 const MAX_LEVEL_TICK_COUNT = 8;
@@ -33,11 +33,15 @@ export function drawFrequencyLabels(
 }
 
 export function drawAxes(painter: Painter, frame: PlotFrame, bands: readonly Band[] | null): void {
+  for (const x of drawFrequencyLabels(painter, frame, bands)) {
+    painter.fillRect({ ...frame.area, x: Math.floor(x), width: 1 }, painter.theme.grid);
+  }
+  drawLevelGrid(painter, frame);
+}
+
+export function drawLevelGrid(painter: Painter, frame: LevelFrame): void {
   const { area, levelAxis } = frame;
   const { theme, locale } = painter;
-  for (const x of drawFrequencyLabels(painter, frame, bands)) {
-    painter.fillRect({ ...area, x: Math.floor(x), width: 1 }, theme.grid);
-  }
   const style: TextStyle = { ...getAxisTextStyle(painter), align: 'right' };
   const tickCount = Math.min(MAX_LEVEL_TICK_COUNT, Math.ceil(area.height / LEVEL_TICK_SPACING));
   for (const levelDb of scaleLinear().domain([levelAxis.min, levelAxis.max]).ticks(tickCount)) {

@@ -42,6 +42,8 @@ export interface PlotFrame {
   levelAxis: Axis;
 }
 
+export type LevelFrame = Pick<PlotFrame, 'area' | 'levelAxis'>;
+
 const MARGINS = { left: 34, right: 6, top: 8, bottom: 22 };
 
 /** The part of `bounds` that is left inside the axis labels. */
@@ -61,6 +63,6 @@ export function getFrequencyX(
   return area.x + area.width * getAxisFraction(frequencyAxis, frequencyHz);
 }
 
-export function getLevelY({ area, levelAxis }: PlotFrame, levelDb: number): number {
+export function getLevelY({ area, levelAxis }: LevelFrame, levelDb: number): number {
   return area.y + (area.height * (levelAxis.max - levelDb)) / (levelAxis.max - levelAxis.min);
 }
