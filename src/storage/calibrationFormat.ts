@@ -17,7 +17,8 @@ const CalibrationSchema = v.object({
   sensitivityDb: v.nullable(
     v.pipe(v.number(), v.minValue(SENSITIVITY_RANGE_DB.min), v.maxValue(SENSITIVITY_RANGE_DB.max)),
   ),
-  sensitivitySource: v.picklist(['estimated', 'typed', 'matched']),
+  /** `placeholder` is a default that the user accepted. It may be far off. */
+  sensitivitySource: v.picklist(['placeholder', 'estimated', 'typed', 'matched']),
   /** The input that it was last activated on. Null until one is known. */
   input: v.nullable(DeviceIdentitySchema),
   points: v.pipe(

@@ -97,7 +97,8 @@ export class CalibrationStore {
   private get activeCalibration(): Calibration {
     if (!this.activeItem || this.isSuspended) return NO_CALIBRATION;
     const { points, sensitivityDb, sensitivitySource } = this.activeItem;
-    const isEstimated = sensitivityDb !== null && sensitivitySource === 'estimated';
+    const isPrefilled = sensitivitySource === 'estimated' || sensitivitySource === 'placeholder';
+    const isEstimated = sensitivityDb !== null && isPrefilled;
     return { points, sensitivityDb, isEstimated };
   }
 

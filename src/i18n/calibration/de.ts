@@ -10,6 +10,7 @@ export const de: typeof en = {
     none: 'Keine',
     noneDetail: 'Relative Messwerte in dBFS',
     curveOnly: 'Nur Frequenzgang, dBFS rel.',
+    placeholder: 'Empfindlichkeit {{sensitivity}} dB, Platzhalter',
     estimated: 'Empfindlichkeit {{sensitivity}} dB, gesch.',
     typed: 'Empfindlichkeit {{sensitivity}} dB',
     matched: 'Empfindlichkeit {{sensitivity}} dB, abgeglichen',

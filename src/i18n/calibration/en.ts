@@ -8,6 +8,7 @@ export const en = {
     none: 'None',
     noneDetail: 'Relative readings, in dBFS',
     curveOnly: 'Curve only, dBFS rel.',
+    placeholder: 'Sensitivity {{sensitivity}} dB, placeholder',
     estimated: 'Sensitivity {{sensitivity}} dB, est.',
     typed: 'Sensitivity {{sensitivity}} dB',
     matched: 'Sensitivity {{sensitivity}} dB, matched',

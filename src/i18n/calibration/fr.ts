@@ -10,6 +10,7 @@ export const fr: typeof en = {
     none: 'Aucun',
     noneDetail: 'Mesures relatives, en dBFS',
     curveOnly: 'Courbe seule, dBFS rel.',
+    placeholder: 'Sensibilité {{sensitivity}} dB, provisoire',
     estimated: 'Sensibilité {{sensitivity}} dB, est.',
     typed: 'Sensibilité {{sensitivity}} dB',
     matched: 'Sensibilité {{sensitivity}} dB, ajustée',

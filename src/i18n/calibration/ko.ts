@@ -10,6 +10,7 @@ export const ko: typeof en = {
     none: '없음',
     noneDetail: '상대 측정값(dBFS)',
     curveOnly: '곡선만 보정, dBFS rel.',
+    placeholder: '감도 {{sensitivity}} dB, 임시 값',
     estimated: '감도 {{sensitivity}} dB, 추정',
     typed: '감도 {{sensitivity}} dB',
     matched: '감도 {{sensitivity}} dB, 맞춤 완료',

@@ -10,6 +10,7 @@ export const pt: typeof en = {
     none: 'Nenhuma',
     noneDetail: 'Leituras relativas, em dBFS',
     curveOnly: 'Só a curva, dBFS rel.',
+    placeholder: 'Sensibilidade {{sensitivity}} dB, provisória',
     estimated: 'Sensibilidade {{sensitivity}} dB, est.',
     typed: 'Sensibilidade {{sensitivity}} dB',
     matched: 'Sensibilidade {{sensitivity}} dB, ajustada',

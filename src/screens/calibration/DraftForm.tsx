@@ -21,7 +21,7 @@ export interface DraftStepProps {
 }
 
 function selectHint(draft: CalibrationDraft): 'placeholder' | 'estimated' | 'general' {
-  if (draft.needsConfirmation) return 'placeholder';
+  if (draft.needsConfirmation || draft.sensitivitySource === 'placeholder') return 'placeholder';
   const isEstimated = draft.sensitivityDb !== null && draft.sensitivitySource === 'estimated';
   return isEstimated ? 'estimated' : 'general';
 }

@@ -64,7 +64,7 @@ export class CalibrationDraft {
   }
 
   acceptPlaceholder(): void {
-    this.setSensitivity(this.original.sensitivityDb, 'estimated');
+    this.setSensitivity(this.original.sensitivityDb, 'placeholder');
   }
 
   private setSensitivity(
