@@ -1,9 +1,13 @@
-import { computedStruct, createAtom, makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
-
 import {
-  EMPTY_HISTORY_COLUMNS,
-  reduceHistory,
-} from '../measurement/levelMonitor/historyColumns';
+  computedStruct,
+  createAtom,
+  makeAutoObservable,
+  observableRef,
+  reaction,
+  runInAction,
+} from 'mobx';
+
+import { EMPTY_HISTORY_COLUMNS, reduceHistory } from '../measurement/levelMonitor/historyColumns';
 import {
   EMPTY_WINDOW_LEVELS,
   type LevelHistory,

@@ -63,6 +63,7 @@ export class LevelHistory {
     maxPowers[slot] = Math.max(maxPowers[slot], convertDbToPower(lafMaxDbfs));
     peakPowers[slot] = Math.max(peakPowers[slot], convertDbToPower(lcPeakDbfs));
     if (isClipped) clipFlags[slot] = 1;
+    this.firstSecond = Math.min(this.firstSecond, second);
   }
 
   /** The levels of the measured part of the `windowSeconds` before `endSecond`. */

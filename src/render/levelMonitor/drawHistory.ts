@@ -21,7 +21,9 @@ function drawTimeGrid(painter: Painter, area: Rect, spanMinutes: number): void {
     const isNow = ageMinutes === 0;
     painter.fillRect({ ...area, x: Math.floor(x), width: 1 }, painter.theme.grid);
     painter.drawText(
-      isNow ? t('levelMonitor.chart.now') : t('levelMonitor.minutes', { minutes: formatCompact(-ageMinutes) }),
+      isNow
+        ? t('levelMonitor.chart.now')
+        : t('levelMonitor.minutes', { minutes: formatCompact(-ageMinutes) }),
       { x, y: area.y + area.height + 14 },
       { ...getAxisTextStyle(painter), align: isNow ? 'right' : 'center' },
     );
@@ -51,7 +53,10 @@ function drawLimit(painter: Painter, frame: LevelFrame, limitDb: number): void {
   const { area } = frame;
   const y = getLevelY(frame, limitDb) - LIMIT_DASH.width / 2;
   for (let x = area.x; x < area.x + area.width; x += LIMIT_DASH.period) {
-    painter.fillRect({ x, y, width: LIMIT_DASH.length, height: LIMIT_DASH.width }, painter.theme.alert);
+    painter.fillRect(
+      { x, y, width: LIMIT_DASH.length, height: LIMIT_DASH.width },
+      painter.theme.alert,
+    );
   }
 }
 

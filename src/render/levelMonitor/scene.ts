@@ -32,13 +32,19 @@ export function splitAtGaps({ columns }: HistoryScene): ColumnRun[] {
 
 /** Always shows the limit and the highest level. It moves in steps, so that it seldom moves. */
 export function fitLevelAxis({ columns, limitDb, unit }: HistoryScene): Axis {
-  const levelsDb = columns.flatMap((column) => (column ? [column.laeqDb, column.rollingLaeqDb] : []));
+  const levelsDb = columns.flatMap((column) =>
+    column ? [column.laeqDb, column.rollingLaeqDb] : [],
+  );
   if (limitDb !== null) levelsDb.push(limitDb);
   if (levelsDb.length === 0) levelsDb.push(EMPTY_AXIS_LEVEL_DB[unit]);
   const roundDown = (levelDb: number): number =>
     AXIS_STEP_DB * Math.floor((levelDb - AXIS_MARGIN_DB) / AXIS_STEP_DB);
   const max = AXIS_STEP_DB * Math.ceil((Math.max(...levelsDb) + AXIS_MARGIN_DB) / AXIS_STEP_DB);
-  const spanDb = clampValue(max - roundDown(Math.min(...levelsDb)), AXIS_SPAN_DB.min, AXIS_SPAN_DB.max);
+  const spanDb = clampValue(
+    max - roundDown(Math.min(...levelsDb)),
+    AXIS_SPAN_DB.min,
+    AXIS_SPAN_DB.max,
+  );
   return { scale: 'lin', min: Math.min(max - spanDb, roundDown(limitDb ?? max)), max };
 }
 

@@ -40,7 +40,10 @@ export const HistoryChart = observer(function HistoryChart() {
       ) : (
         <View style={styles.figure}>
           <View style={styles.legend}>
-            <LegendEntry label={`LAeq · ${t('levelMonitor.minutes', { minutes })}`} swatch={styles.lineSwatch} />
+            <LegendEntry
+              label={`LAeq · ${t('levelMonitor.minutes', { minutes })}`}
+              swatch={styles.lineSwatch}
+            />
             <LegendEntry label={t('levelMonitor.chart.shortTerm')} swatch={styles.areaSwatch} />
           </View>
           <View
@@ -64,7 +67,12 @@ export const HistoryChart = observer(function HistoryChart() {
 const styles = StyleSheet.create({
   figure: { flexGrow: 1 },
   chart: { flex: 1, minHeight: 110 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   lineSwatch: { width: 14, height: 3 },
   areaSwatch: { width: 14, height: 10, opacity: FILL_OPACITY },

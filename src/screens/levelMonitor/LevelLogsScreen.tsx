@@ -44,9 +44,13 @@ export const LevelLogsScreen = observer(function LevelLogsScreen() {
   return (
     <Screen title={t('levelMonitor.logs.title')} hasBackButton>
       {logs.items === null && <Text color="muted">{t('levelMonitor.logs.reading')}</Text>}
-      {logs.items?.length === 0 && <EmptyState icon={FileText} message={t('levelMonitor.logs.empty')} />}
+      {logs.items?.length === 0 && (
+        <EmptyState icon={FileText} message={t('levelMonitor.logs.empty')} />
+      )}
       <View style={styles.list}>
-        {logs.items?.map((log) => <LogRow key={log.id} log={log} />)}
+        {logs.items?.map((log) => (
+          <LogRow key={log.id} log={log} />
+        ))}
       </View>
     </Screen>
   );

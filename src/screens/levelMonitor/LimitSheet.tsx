@@ -34,7 +34,12 @@ export const LimitSheet = observer(function LimitSheet() {
     return (
       <Sheet title={t('levelMonitor.calibrate.title')}>
         <Text color="muted">{t('levelMonitor.calibrate.explanation')}</Text>
-        <Button icon={Mic} variant="primary" label={t('tools.calibration.title')} onPress={openCalibration} />
+        <Button
+          icon={Mic}
+          variant="primary"
+          label={t('tools.calibration.title')}
+          onPress={openCalibration}
+        />
       </Sheet>
     );
   }

@@ -37,7 +37,12 @@ export const LogActionsSheet = observer(function LogActionsSheet({ log }: { log:
             label={t('references.exportCsv')}
             onPress={() => closeAfterExport(logs.exportLog(log))}
           />
-          <Button icon={Trash} variant="destructive" label={t('common.delete')} onPress={() => openSheet(deleteSheet)} />
+          <Button
+            icon={Trash}
+            variant="destructive"
+            label={t('common.delete')}
+            onPress={() => openSheet(deleteSheet)}
+          />
         </>
       ) : (
         <>

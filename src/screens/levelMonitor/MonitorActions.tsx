@@ -30,12 +30,21 @@ function FinishSheet(): ReactNode {
   return (
     <Sheet title={t('levelMonitor.finish.title')}>
       <Text color="muted">{t('levelMonitor.finish.message')}</Text>
-      <Button icon={Flag} variant="primary" label={t('levelMonitor.finish.confirm')} onPress={finishLog} />
+      <Button
+        icon={Flag}
+        variant="primary"
+        label={t('levelMonitor.finish.confirm')}
+        onPress={finishLog}
+      />
     </Sheet>
   );
 }
 
-export const MonitorActions = observer(function MonitorActions({ isVertical }: { isVertical: boolean }) {
+export const MonitorActions = observer(function MonitorActions({
+  isVertical,
+}: {
+  isVertical: boolean;
+}) {
   const { settings, activeLogId } = useStores().levelMonitor;
   const { t } = useLocale();
   const { openSheet } = useSheet();

@@ -16,7 +16,12 @@ export const MonitorHeader = observer(function MonitorHeader() {
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} color="text" label={t('common.back')} onPress={navigateBack} />
-      <Text role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {t('tools.levelMonitor.title')}
       </Text>
       <UnitBadge />

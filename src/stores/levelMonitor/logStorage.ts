@@ -1,5 +1,10 @@
 import type { DocumentStore } from '../../platform/files';
-import { readDocument, writeDocument, type DocumentProblem, type ReadResult } from '../../storage/document';
+import {
+  readDocument,
+  writeDocument,
+  type DocumentProblem,
+  type ReadResult,
+} from '../../storage/document';
 import {
   getChunkKey,
   groupChunkKeys,

@@ -8,12 +8,12 @@ import { Badge } from '../Badge';
 import { COMPACT_FONT_SCALE, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** The unit, the weighting and the clip flag of the live readings. */
-export const MeasurementBadges = observer(function MeasurementBadges() {
-  const { analysis, settings } = useStores();
+/** The unit, which opens Calibration, and "est." where it applies. It belongs in a row. */
+export const UnitBadge = observer(function UnitBadge() {
+  const { analysis } = useStores();
   const { t } = useLocale();
   return (
-    <View style={styles.row}>
+    <>
       <Touchable
         aria-label={`${t('tools.calibration.title')}: ${analysis.unit}`}
         onPress={() => router.navigate('/calibration')}
@@ -25,6 +25,17 @@ export const MeasurementBadges = observer(function MeasurementBadges() {
           {t('common.estimated')}
         </Text>
       )}
+    </>
+  );
+});
+
+/** The unit, the weighting and the clip flag of the live readings. */
+export const MeasurementBadges = observer(function MeasurementBadges() {
+  const { analysis, settings } = useStores();
+  const { t } = useLocale();
+  return (
+    <View style={styles.row}>
+      <UnitBadge />
       <Badge label={settings.values.weighting} testID="badge-weighting" />
       {analysis.readings.isClipped && (
         <Badge tone="alert" label={t('common.clipped')} testID="badge-clip" />
