@@ -5,6 +5,7 @@ import { createCalibrationText, importDraft } from '../../test/support/calibrati
 import {
   advanceSeconds,
   createMonitoringStores,
+  emitIntervals,
   installFakeClock,
   listChunkKeys,
   playLevel,
@@ -35,8 +36,8 @@ test.each([
   'after an hour at 90 dB and 15 minutes at 103, LAeq%i is %f',
   async (windowMinutes, expectedDb) => {
     const stores = await createMonitoringStores();
-    await playLevel(stores, 90, 3600);
-    await playLevel(stores, 103, 900);
+    emitIntervals(stores, 90, 3600);
+    emitIntervals(stores, 103, 900);
     stores.levelMonitor.settings.update({ windowMinutes });
     expect(stores.levelMonitor.levels.laeqDb).toBeWithin(expectedDb, 0.001);
   },

@@ -17,7 +17,7 @@ import { LogActionsSheet } from './LogActionsSheet';
 
 const LogRow = observer(function LogRow({ log }: { log: LogSummary }) {
   const { levelMonitor } = useStores();
-  const { t, formatDateTime, formatDuration } = useLocale();
+  const { t, formatDate, formatTime, formatDuration } = useLocale();
   const { openSheet } = useSheet();
   const isActive = log.id === levelMonitor.activeLogId;
   const contents =
@@ -29,8 +29,8 @@ const LogRow = observer(function LogRow({ log }: { log: LogSummary }) {
       testID="monitor-log"
       icon={FileText}
       iconColor={isActive ? 'accent' : 'muted'}
-      label={formatDateTime(log.startDate)}
-      detail={isActive ? t('levelMonitor.logs.active') : contents}
+      label={formatDate(log.startDate)}
+      detail={`${formatTime(log.startDate)} · ${isActive ? t('levelMonitor.logs.active') : contents}`}
       trailing={<Icon icon={EllipsisVertical} color="muted" />}
       onPress={() => openSheet(<LogActionsSheet log={log} />)}
     />

@@ -1,17 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/theme';
-import { useLocale, useStores } from '../../ui/appContext';
-import { Badge } from '../../ui/Badge';
+import { useLocale } from '../../ui/appContext';
 import { IconButton } from '../../ui/IconButton';
 import { navigateBack } from '../../ui/navigation';
 import { UnitBadge } from '../../ui/readouts/MeasurementBadges';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 
-export const MonitorHeader = observer(function MonitorHeader() {
-  const { levelMonitor } = useStores();
+export function MonitorHeader(): ReactNode {
   const { t } = useLocale();
   return (
     <View style={styles.header}>
@@ -25,10 +23,9 @@ export const MonitorHeader = observer(function MonitorHeader() {
         {t('tools.levelMonitor.title')}
       </Text>
       <UnitBadge />
-      {levelMonitor.levels.isClipped && <Badge tone="alert" label={t('common.clipped')} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

@@ -39,7 +39,7 @@ export class ActiveLog {
     this.storage = storage;
     this.conditions = conditions;
     // A stored chunk is never rewritten: it may be damaged or from a newer version.
-    this.chunkNumber = (index.chunkNumbers.at(-1) ?? 0) + 1;
+    this.chunkNumber = Math.max(0, ...index.chunkNumbers) + 1;
     this.clock = lastRow ? createClockAfter(lastRow) : new LogClock(0, getLogStartTimeMs(index.id));
     this.rowsEndSecond = this.clock.second;
     this.clock.synchronize();
