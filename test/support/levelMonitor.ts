@@ -4,7 +4,7 @@ import { createTestStores } from '../stand-ins/testPlatform';
 import { activateUmikCalibration } from './calibrationFiles';
 import { splitCsv } from './csv';
 
-export const START_TIME = new Date('2026-06-01T20:00:00Z');
+const START_TIME = new Date('2026-06-01T20:00:00Z');
 const SENSITIVITY_DB = 121.5;
 const INTERVALS_PER_SECOND = 10;
 

@@ -84,6 +84,10 @@ test('startup reads only the last three hours of a twelve-hour log', async () =>
   expect(chunkKeys.filter((key) => readKeys.includes(key))).toEqual(chunkKeys.slice(-36));
 });
 
+test('a twelve-hour log is exported whole', async () => {
+  expect(await exportNewestLog(await createStoresWithLog(43200))).toHaveLength(43200);
+});
+
 test('the list reads one chunk per log', async () => {
   const stores = await createStoresWithLog(3600);
   const readText = vi.spyOn(stores.platform.documents, 'readText');
