@@ -3,11 +3,12 @@ import { OffscreenCanvas } from '../../src/render/offscreenCanvas';
 import { THEMES } from '../../src/theme/theme';
 
 /** Renders `drawing` at one pixel per point. The result returns [red, green, blue] at a position. */
-export function renderPixels(graphics, size, drawing) {
+export function renderPixels(graphics, size, drawing, painterOptions = {}) {
   const canvas = new OffscreenCanvas(size, 1, {
     graphics,
     theme: THEMES.dark,
     locale: createLocale('en'),
+    ...painterOptions,
   });
   canvas.draw(drawing);
   const pixels = canvas.readRgbaPixels();

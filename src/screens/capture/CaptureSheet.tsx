@@ -52,7 +52,7 @@ export const CaptureSheet = observer(function CaptureSheet({ view }: { view: Liv
   }
   return (
     <Sheet title={t('capture.title')}>
-      {problem && <Banner tone="info" message={t(`exporting.problem.${problem}`)} />}
+      {problem && <Banner tone="info" icon={Camera} message={t(`exporting.problem.${problem}`)} />}
       <View>
         <ListRow
           testID="capture-photo"

@@ -2,7 +2,7 @@ import { makeAutoObservable, observableRef } from 'mobx';
 
 import type { LocalFile } from '../../platform/files';
 import type { ClipWriter } from '../../platform/media';
-import type { Platform } from '../../platform/platform';
+import type { AppState, Platform } from '../../platform/platform';
 import type { Size } from '../../render/geometry';
 import type { Drawing } from '../../render/painter';
 import type { AnalysisStore } from '../analysisStore';
@@ -28,14 +28,17 @@ interface ClipResult {
 export class ClipRecorder {
   recording: ClipRecording | null = null;
   private readonly dependencies: RecorderDependencies;
+  private appState: AppState = 'foreground';
 
   constructor(dependencies: RecorderDependencies) {
-    const { microphone } = dependencies;
+    const { platform, microphone } = dependencies;
     this.dependencies = dependencies;
-    makeAutoObservable<this, 'dependencies'>(this, {
+    makeAutoObservable<this, 'dependencies' | 'appState'>(this, {
       dependencies: false,
+      appState: false,
       recording: observableRef,
     });
+    platform.device.subscribeToAppState((state) => (this.appState = state));
     microphone.events.on('closed', () =>
       this.recording?.endRecording(microphone.pauseReason ? 'interrupted' : 'analysisStopped'),
     );
@@ -47,7 +50,8 @@ export class ClipRecorder {
    */
   async recordClip(file: LocalFile, drawing: Drawing, size: Size): Promise<ClipResult | null> {
     const { platform, microphone } = this.dependencies;
-    await microphone.start();
+    // The app may have left the screen since the tap.
+    if (this.appState === 'foreground') await microphone.start();
     const { captureInfo } = microphone;
     const isSessionOpen = (): boolean =>
       microphone.status === 'running' && microphone.captureInfo === captureInfo;
