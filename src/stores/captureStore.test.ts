@@ -131,7 +131,11 @@ test.each([
   ['Stop', ({ microphone }) => microphone.stop(), true],
   ['the background', ({ platform }) => platform.device.setAppState('background'), true],
   ['an interruption', ({ platform }) => platform.audio.emitEvent('interrupted'), true],
-  ['the system', ({ platform }) => platform.clipEncoder.clips[0].options.onFinishedBySystem(), false],
+  [
+    'the system',
+    ({ platform }) => platform.clipEncoder.clips[0].options.onFinishedBySystem(),
+    false,
+  ],
   ['another input', ({ microphone }) => microphone.selectInput(USB_INPUT), false],
 ])('%s completes a clip even before its first sample', async (_, endRecording, opensReview) => {
   const stores = await createCaptureStores();

@@ -33,7 +33,9 @@ test('a recording survives a rotation and another tab, and plays after the backg
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 });
 
-test('a reload during a recording keeps the last photo and no partial clip', async ({ openApp }) => {
+test('a reload during a recording keeps the last photo and no partial clip', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await startAnalysis(page);
   await selectCaptureChoice(page, 'photo');

@@ -72,8 +72,10 @@ function measureMaskError(actual, expected) {
 }
 
 function listClickTimesSeconds(soundtrack) {
-  const isLoud = measureAmplitudes(soundtrack, 8000, 0.005).map((amplitude) => amplitude > 0.2);
-  return isLoud.flatMap((value, index) => (value && !isLoud[index - 1] ? [index * 0.005] : []));
+  const windowSeconds = 0.005;
+  return measureAmplitudes(soundtrack, 8000, windowSeconds)
+    .flatMap((amplitude, index) => (amplitude > 0.2 ? [index * windowSeconds] : []))
+    .filter((time, index, times) => index === 0 || time > times[index - 1] + 1);
 }
 
 test('acceptance check 10: Video capture', async ({ openApp }) => {
@@ -111,8 +113,7 @@ test('acceptance check 10: Video capture', async ({ openApp }) => {
     for (const region of ['level', 'peak', 'date']) {
       const expected = getExpectedMask(REGIONS[region]);
       const errors = frames.map((frame) => measureMaskError(frame[region], expected));
-      console.log('DBG', region, getMedian(errors), frames.length);
-      expect(getMedian(errors), region).toBeLessThan(0.05);
+      expect(getMedian(errors), region).toBeLessThan(0.02);
     }
   });
 
@@ -127,7 +128,6 @@ test('acceptance check 10: Video capture', async ({ openApp }) => {
           ),
         )
         .map((frame) => countBrightPixels(frame.clickBar) > 300);
-    console.log('DBG', clickTimesSeconds.map((t) => frames.filter((f) => Math.abs(f.seconds - t) < 0.2).map((f) => `${Math.round(1000 * (f.seconds - t))}:${countBrightPixels(f.clickBar)}`).join(' ')));
     expect(clickTimesSeconds.length).toBeGreaterThanOrEqual(3);
     expect(new Set(listClickVisibilities(-1, -0.02))).toEqual(new Set([false]));
     expect(new Set(listClickVisibilities(SYNC_TOLERANCE_SECONDS, 1))).toEqual(new Set([true]));

@@ -72,15 +72,18 @@ test.each([
 test.each([
   [true, 'saved'],
   [false, 'unsaved'],
-])('with isAllowed=%s, the last capture reopens as %s after a restart', async (isAllowed, status) => {
-  const stores = await createMeasuringStores();
-  stores.photos.isAllowed = isAllowed;
-  const photo = await takePhoto(stores);
-  const restarted = await restartApp(stores);
-  expect(restarted.capture.reviewedCapture).toEqual(photo);
-  expect(restarted.library.getSaveStatus(photo)).toBe(status);
-  expect(await listCaptureFileNames(restarted)).toEqual([photo.fileName]);
-});
+])(
+  'with isAllowed=%s, the last capture reopens as %s after a restart',
+  async (isAllowed, status) => {
+    const stores = await createMeasuringStores();
+    stores.photos.isAllowed = isAllowed;
+    const photo = await takePhoto(stores);
+    const restarted = await restartApp(stores);
+    expect(restarted.capture.reviewedCapture).toEqual(photo);
+    expect(restarted.library.getSaveStatus(photo)).toBe(status);
+    expect(await listCaptureFileNames(restarted)).toEqual([photo.fileName]);
+  },
+);
 
 test('a new capture replaces one that is in Photos, also within the same second', async () => {
   vi.setSystemTime('2027-01-07T14:02:33Z');
@@ -109,14 +112,17 @@ test('in a browser, a new capture replaces a downloaded one', async () => {
   expect(await listCaptureFileNames(stores)).toEqual([fileName]);
 });
 
-test.each(['files', 'documents'])('full %s keep the earlier capture and no other', async (store) => {
-  const stores = await createMeasuringStores();
-  const earlier = await takePhoto(stores);
-  stores.platform[store].writeError = STORAGE_FULL;
-  expect(await takePhoto(stores)).toEqual(earlier);
-  expect(readNoticeText(stores)).toMatch(/storage is full/);
-  expect(await listCaptureFileNames(stores)).toEqual([earlier.fileName]);
-});
+test.each(['files', 'documents'])(
+  'full %s keep the earlier capture and no other',
+  async (store) => {
+    const stores = await createMeasuringStores();
+    const earlier = await takePhoto(stores);
+    stores.platform[store].writeError = STORAGE_FULL;
+    expect(await takePhoto(stores)).toEqual(earlier);
+    expect(readNoticeText(stores)).toMatch(/storage is full/);
+    expect(await listCaptureFileNames(stores)).toEqual([earlier.fileName]);
+  },
+);
 
 test('a launch deletes the partial clip of a killed app', async () => {
   const stores = await createMeasuringStores();
