@@ -10,7 +10,7 @@ interface SignalOptions {
 }
 
 /** `getSample` returns a signal with the RMS of a full-scale sine. */
-function renderSignal(
+export function renderSignal(
   { levelDbfs = -20, seconds = 3, sampleRateHz = 48000 }: SignalOptions,
   getSample: (timeSeconds: number, index: number) => number,
 ): Float32Array {
@@ -74,7 +74,10 @@ export function concatenateSignals(...signals: Float32Array[]): Float32Array {
 
 /** The sum of the signals, as long as the first. */
 export function mixSignals(first: Float32Array, ...others: Float32Array[]): Float32Array {
-  return first.map((sample, index) =>
-    others.reduce((sum, signal) => sum + (signal[index] ?? 0), sample),
-  );
+  const sum = first.slice();
+  for (const signal of others) {
+    const sampleCount = Math.min(sum.length, signal.length);
+    for (let index = 0; index < sampleCount; index++) sum[index] += signal[index];
+  }
+  return sum;
 }
