@@ -18,7 +18,7 @@ import { WavExport } from './generator/wavExport';
 import type { MicrophoneStore } from './microphoneStore';
 import type { LocalizedText, NoticeStore } from './noticeStore';
 
-const WARNING_LEVEL_DBFS = -6;
+export const WARNING_LEVEL_DBFS = -6;
 const STOP_EVENTS: readonly AudioEvent[] = ['interrupted', 'systemReset', 'outputChanged'];
 
 const getOutputChangedText: LocalizedText = ({ t }) => t('generator.notices.outputChanged');

@@ -24,10 +24,10 @@ const FIT_HEADROOM_DB = 8;
 const FIT_STEP_DB = 10;
 
 interface Dependencies {
-  settings: SettingsStore;
+  settings: { values: Pick<SettingsStore['values'], 'mode' | 'sixthGrid' | 'scale'> };
 }
 
-/** The axes of the Analyzer's plot: their defaults for the mode, and the user's zoom and pan. */
+/** The axes of a spectrum plot: their defaults for the mode, and the user's zoom and pan. */
 export class ViewportStore {
   private readonly dependencies: Dependencies;
   private fittedTopDb = 0;

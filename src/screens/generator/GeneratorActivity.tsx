@@ -7,7 +7,7 @@ import { useLocale, useStores } from '../../ui/appContext';
 import { formatLevel, formatShortSignal } from './signalLabels';
 
 /** Routes that always show a control that stops the generator. */
-const PATHS_WITH_STOP = ['/generator', '/spectrogram'];
+const PATHS_WITH_STOP = ['/generator', '/spectrogram', '/resonances'];
 
 /** Shows the playing generator on every screen that has no visible control to stop it. */
 export const GeneratorActivity = observer(function GeneratorActivity() {
