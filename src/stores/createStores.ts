@@ -1,3 +1,5 @@
+import { reaction } from 'mobx';
+
 import type { Platform } from '../platform/platform';
 import { FileExporter } from '../storage/fileExport';
 import { SETTINGS_FORMAT, SETTINGS_KEY } from '../storage/settingsFormat';
@@ -55,6 +57,11 @@ export async function createStores(platform: Platform): Promise<Stores> {
   const calibrations = new CalibrationStore(core);
   const references = new ReferenceStore(core);
   const generator = new GeneratorStore(core);
+  // The automatic screen lock would send the app to the background, which stops both.
+  reaction(
+    () => microphone.status === 'running' || generator.isActive,
+    (isBusy) => platform.device.setKeepAwake(isBusy),
+  );
   const tune = new TuneStore({ ...core, calibrations, references, generator });
   const plot = new PlotStore({
     ...core,

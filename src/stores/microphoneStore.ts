@@ -1,5 +1,5 @@
 import { EventEmitter } from 'eventemitter3';
-import { makeAutoObservable, observableRef, reaction } from 'mobx';
+import { makeAutoObservable, observableRef } from 'mobx';
 
 import {
   isSameDevice,
@@ -59,10 +59,6 @@ export class MicrophoneStore {
     device.subscribeToAppState((state) => {
       if (state === 'background') this.pause('background');
     });
-    reaction(
-      () => this.status === 'running',
-      (isRunning) => device.setKeepAwake(isRunning),
-    );
   }
 
   /** True from the tap on Start until Stop, a pause or a failure. */
