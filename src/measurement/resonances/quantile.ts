@@ -1,6 +1,6 @@
 /**
  * The value at `fraction` of the sorted first `valueCount` elements, which it reorders.
- * Hoare's selection takes linear time; sorting is several times slower on Hermes.
+ * Hoare's selection takes linear time on average.
  */
 export function selectQuantile(values: Float64Array, valueCount: number, fraction: number): number {
   const rank = Math.floor(fraction * valueCount);
