@@ -19,7 +19,11 @@ const DIFFERENCE_STEP = 1e-6;
 const MIN_RELATIVE_IMPROVEMENT = 1e-4;
 const MAX_DAMPING = 1e6;
 
-function computeDotProduct(first: Float64Array, second: Float64Array, length: number): number {
+export function computeDotProduct(
+  first: Float64Array,
+  second: Float64Array,
+  length: number,
+): number {
   let sum = 0;
   for (let index = 0; index < length; index++) sum += first[index] * second[index];
   return sum;

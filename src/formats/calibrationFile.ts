@@ -3,14 +3,13 @@ import * as v from 'valibot';
 import type { SlicedTask } from '../dsp/slicedTask';
 import { interpolateDb, type ResponsePoint } from '../measurement/responsePoints';
 import { parseCalibrationHeader, type CalibrationHeader } from './calibrationHeader';
-import { ITEMS_PER_SLICE, parseCurveFile, type CurveRow } from './curveFile';
-import { FileFormatError } from './fileProblem';
+import { parseCurveFile } from './curveFile';
+import { FrequencySchema, selectPoints } from './curvePoints';
 
 const MIN_POINT_COUNT = 10;
 /** At least 137 points per octave. Bounds the time to save and load a curve, which is not sliced. */
 const MAX_POINT_COUNT = 2048;
 
-const FrequencySchema = v.pipe(v.number(), v.minValue(1), v.maxValue(30000));
 const LevelSchema = v.pipe(v.number(), v.minValue(-40), v.maxValue(40));
 export const CalibrationPointSchema = v.object({ hz: FrequencySchema, db: LevelSchema });
 
@@ -20,21 +19,6 @@ export interface CalibrationFile extends CalibrationHeader {
   usedRowCount: number;
   /** Rows outside that range. */
   omittedRowCount: number;
-}
-
-function* selectPoints(rows: readonly CurveRow[]): SlicedTask<ResponsePoint[]> {
-  const points: ResponsePoint[] = [];
-  let previousHz = 0;
-  for (let index = 0; index < rows.length; index++) {
-    if (index % ITEMS_PER_SLICE === 0) yield 1;
-    const { hz, db, lineNumber } = rows[index];
-    if (!v.is(FrequencySchema, hz)) continue;
-    if (hz <= previousHz) throw new FileFormatError({ cause: 'notAscending', lineNumber });
-    if (!v.is(LevelSchema, db)) throw new FileFormatError({ cause: 'levelOutOfRange', lineNumber });
-    points.push({ hz, db });
-    previousHz = hz;
-  }
-  return points;
 }
 
 /** Resamples a denser curve to MAX_POINT_COUNT points, evenly spaced in log frequency. */
@@ -51,14 +35,11 @@ function limitPointCount(points: ResponsePoint[]): ResponsePoint[] {
 /** Throws a FileFormatError for anything but a valid microphone calibration. */
 export function* parseCalibrationFile(bytes: Uint8Array): SlicedTask<CalibrationFile> {
   const file = yield* parseCurveFile(bytes);
-  const points = yield* selectPoints(file.rows);
-  if (points.length < MIN_POINT_COUNT) {
-    throw new FileFormatError({
-      cause: 'tooFewPoints',
-      pointCount: points.length,
-      minPointCount: MIN_POINT_COUNT,
-    });
-  }
+  const points = yield* selectPoints(file.rows, {
+    minPointCount: MIN_POINT_COUNT,
+    levelSchema: LevelSchema,
+    levelCause: 'levelOutOfRange',
+  });
   const header = yield* parseCalibrationHeader(file);
   return {
     ...header,

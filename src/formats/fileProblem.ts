@@ -1,6 +1,6 @@
 /** Why a curve or calibration file is refused. Line numbers start at 1. */
 export type FileProblem =
-  | { cause: 'tooLarge' | 'notText' | 'markup' | 'readFailed' }
+  | { cause: 'tooLarge' | 'notText' | 'markup' | 'readFailed' | 'equalizerList' | 'noAudioBand' }
   | { cause: 'tooFewPoints'; pointCount: number; minPointCount: number }
   | {
       cause:
@@ -8,7 +8,8 @@ export type FileProblem =
         | 'ambiguousComma'
         | 'ambiguousGrouping'
         | 'notAscending'
-        | 'levelOutOfRange';
+        | 'levelOutOfRange'
+        | 'levelNotInDb';
       lineNumber: number;
     };
 

@@ -71,7 +71,10 @@ export function getMeasurementGrid(measurement: Measurement): FrequencyGrid {
 }
 
 /** Plain "dB" when the unit is unknown. */
-export function getMeasurementUnit({ input, sensitivityDb }: Measurement): LevelUnit | 'dB' {
+export function getMeasurementUnit({
+  input,
+  sensitivityDb,
+}: Pick<Measurement, 'input' | 'sensitivityDb'>): LevelUnit | 'dB' {
   return input ? getLevelUnit(sensitivityDb) : 'dB';
 }
 
@@ -81,6 +84,11 @@ function hasOneValuePerFrequency(measurement: Measurement): boolean {
   const valueCount = grid.kind === 'bands' ? grid.bands.length : fftSize / 2 + 1;
   return levelsDb.length === valueCount && (!fadedBands || fadedBands.length === valueCount);
 }
+
+export const BandMeasurementSchema = v.pipe(
+  MeasurementSchema,
+  v.check((measurement) => measurement.mode !== 'fft' && hasOneValuePerFrequency(measurement)),
+);
 
 const ReferenceSchema = v.pipe(
   v.object({

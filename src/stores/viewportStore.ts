@@ -17,7 +17,7 @@ import type { SettingsStore } from './settingsStore';
 const FFT_RANGE_HZ: Range = { min: 18, max: 22000 };
 const FFT_SPAN_DB = 100;
 const BAND_SPAN_DB = 60;
-const LEVEL_LIMITS: AxisLimits = { min: -200, max: 200, minSpan: 6 };
+export const LEVEL_LIMITS: AxisLimits = { min: -200, max: 200, minSpan: 6 };
 /** Narrowest frequency view: a natural logarithm on the log scale, hertz on the linear one. */
 const MIN_FREQUENCY_SPAN = { log: 0.05, lin: 20 };
 const FIT_HEADROOM_DB = 8;

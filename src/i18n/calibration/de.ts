@@ -95,6 +95,12 @@ export const de: typeof en = {
     markup:
       'Die Datei ist eine Webseite, kein Text mit Zeilen aus Hz und dB. Die Textdatei selbst herunterladen.',
     readFailed: 'Die Datei ließ sich nicht öffnen. Auf dieses Gerät kopieren und erneut versuchen.',
+    equalizerList:
+      'Die Datei ist eine Liste von EQ-Filtern, keine Kurve. Eine Datei mit Zeilen aus Hz und dB wählen.',
+    noAudioBand:
+      'Die Datei deckt zu wenig des Bereichs von 20 Hz bis 20 kHz ab. Die erste Spalte muss Hz enthalten.',
+    levelNotInDb:
+      'Der Pegel in Zeile {{lineNumber}} liegt nicht zwischen −200 und 200 dB. Die zweite Spalte muss dB enthalten.',
     tooFewPoints:
       'Zu wenige Punkte: {{pointCount}}. Nötig sind mindestens {{minPointCount}} Zeilen aus Hz und dB, von 1 Hz bis 30 kHz.',
     malformedRow:

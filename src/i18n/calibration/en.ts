@@ -92,6 +92,12 @@ export const en = {
     markup:
       'The file is a web page, not text with rows of Hz and dB. Download the text file itself.',
     readFailed: 'The file could not be opened. Copy it to this device and try again.',
+    equalizerList:
+      'The file is a list of EQ filters, not a curve. Choose a file with rows of Hz and dB.',
+    noAudioBand:
+      'The file covers too little of the range from 20 Hz to 20 kHz. Its first column must be in Hz.',
+    levelNotInDb:
+      'The level in line {{lineNumber}} is not between −200 and 200 dB. The second column must be in dB.',
     tooFewPoints:
       'Too few points: {{pointCount}}. At least {{minPointCount}} rows of Hz and dB are needed, from 1 Hz to 30 kHz.',
     malformedRow:

@@ -96,6 +96,12 @@ export const fr: typeof en = {
     markup:
       'Ce fichier est une page web, pas des lignes de Hz et de dB. Téléchargez le fichier texte lui-même.',
     readFailed: 'Impossible d’ouvrir le fichier. Copiez-le sur cet appareil et réessayez.',
+    equalizerList:
+      'Ce fichier est une liste de filtres d’EQ, pas une courbe. Choisissez un fichier avec des lignes de Hz et de dB.',
+    noAudioBand:
+      'Le fichier couvre trop peu de la plage de 20 Hz à 20 kHz. Sa première colonne doit être en Hz.',
+    levelNotInDb:
+      'Le niveau de la ligne {{lineNumber}} n’est pas compris entre −200 et 200 dB. La deuxième colonne doit être en dB.',
     tooFewPoints:
       'Trop peu de points : {{pointCount}}. Il faut au moins {{minPointCount}} lignes de Hz et de dB, de 1 Hz à 30 kHz.',
     malformedRow:

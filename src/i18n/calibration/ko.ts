@@ -91,6 +91,12 @@ export const ko: typeof en = {
     notText: '텍스트 파일이 아닙니다. Hz와 dB 행으로 된 텍스트 파일을 선택하세요.',
     markup: 'Hz와 dB 행이 아닌 웹 페이지입니다. 텍스트 파일 자체를 내려받으세요.',
     readFailed: '파일을 열 수 없습니다. 이 기기에 복사한 뒤 다시 시도하세요.',
+    equalizerList:
+      '이 파일은 곡선이 아니라 EQ 필터 목록입니다. Hz와 dB 행으로 된 파일을 선택하세요.',
+    noAudioBand:
+      '파일에 20 Hz~20 kHz 범위의 데이터가 너무 적습니다. 첫 번째 열은 Hz 단위여야 합니다.',
+    levelNotInDb:
+      '{{lineNumber}}번째 줄의 레벨이 −200~200 dB를 벗어납니다. 두 번째 열은 dB 단위여야 합니다.',
     tooFewPoints:
       '포인트가 {{pointCount}}개로 너무 적습니다. 1 Hz~30 kHz 범위의 Hz와 dB 행이 {{minPointCount}}개 이상 필요합니다.',
     malformedRow: '{{lineNumber}}번째 줄을 읽을 수 없습니다. 1000 -0.5처럼 숫자 두 개로 적으세요.',

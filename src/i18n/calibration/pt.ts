@@ -93,6 +93,12 @@ export const pt: typeof en = {
     markup:
       'O arquivo é uma página da web, não linhas de Hz e dB. Baixe o próprio arquivo de texto.',
     readFailed: 'Não foi possível abrir o arquivo. Copie-o para este aparelho e tente de novo.',
+    equalizerList:
+      'O arquivo é uma lista de filtros de EQ, não uma curva. Escolha um arquivo com linhas de Hz e dB.',
+    noAudioBand:
+      'O arquivo cobre muito pouco da faixa de 20 Hz a 20 kHz. A primeira coluna deve estar em Hz.',
+    levelNotInDb:
+      'O nível na linha {{lineNumber}} não está entre −200 e 200 dB. A segunda coluna deve estar em dB.',
     tooFewPoints:
       'Poucos pontos: {{pointCount}}. São necessárias ao menos {{minPointCount}} linhas de Hz e dB, de 1 Hz a 30 kHz.',
     malformedRow:

@@ -8,13 +8,13 @@ import { SPACING } from '../../theme/theme';
 import { useLocale, useStores } from '../../ui/appContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { ImportStatus } from '../../ui/ImportStatus';
 import { Screen } from '../../ui/Screen';
 import { useSheet } from '../../ui/SheetHost';
 import { UnreadableBanner } from '../../ui/UnreadableBanner';
 import { useWindowLayout } from '../../ui/useLayout';
 import { CalibrationList } from './CalibrationList';
 import { DraftSheet } from './DraftSheet';
-import { ImportStatus } from './ImportStatus';
 import { SuspensionBanner } from './SuspensionBanner';
 
 export const CalibrationScreen = observer(function CalibrationScreen() {
@@ -38,7 +38,7 @@ export const CalibrationScreen = observer(function CalibrationScreen() {
   const buttonProps = { disabled: importer.isReading, style: isWide && styles.wideButton };
   const footer = (
     <>
-      <ImportStatus />
+      <ImportStatus importer={importer} refusalTitle={t('calibration.problem.title')} />
       <View style={[styles.buttons, isWide && styles.wideButtons]}>
         <Button
           {...buttonProps}

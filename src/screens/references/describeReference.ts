@@ -1,9 +1,13 @@
 import type { Locale } from '../../i18n/locale';
-import { getMeasurementUnit, type Reference } from '../../storage/referenceFormat';
+import {
+  getMeasurementUnit,
+  type Measurement,
+  type Reference,
+} from '../../storage/referenceFormat';
 
 /** "7 Jan, 14:02 · 1/3 oct · Z". A line breaks only after the date. */
 export function describeReference(
-  { createdAt, mode, weighting }: Reference,
+  { createdAt, mode, weighting }: Measurement,
   locale: Locale,
 ): string {
   const settingsText = `${locale.t(`common.modes.${mode}`)} · ${weighting}`.replace(/ /g, '\u00a0');

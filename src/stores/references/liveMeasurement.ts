@@ -36,15 +36,11 @@ export function readLiveCurve(source: LiveSource, kind: LiveCurveKind): LiveResu
   return { problem: null, value: curve };
 }
 
-/** Copies the levels of `curve`, rounded to 0.01 dB, and records the present time and settings. */
-function createMeasurement(source: LiveSource, curve: Curve): Measurement {
+/** The present time, settings, input and calibration. */
+export function getLiveConditions(source: LiveSource): Omit<Measurement, 'levelsDb'> {
   const { mode, weighting, fftSize, window, sixthGrid } = source.settings.values;
   const { calibration, sampleRateHz } = source.analysis;
   const { input } = source.microphone;
-  const levelsDb: number[] = [];
-  for (let index = 0; index < curve.powers.length; index++) {
-    levelsDb.push(Math.round(100 * getLevelDb(curve, index)) / 100);
-  }
   return {
     createdAt: new Date().toISOString(),
     mode,
@@ -57,8 +53,16 @@ function createMeasurement(source: LiveSource, curve: Curve): Measurement {
     sensitivityDb: calibration.sensitivityDb,
     isSensitivityEstimated: calibration.isEstimated ?? false,
     isResponseCorrected: calibration.points.length > 0,
-    levelsDb,
   };
+}
+
+/** Copies the levels of `curve`, rounded to 0.01 dB. */
+function createMeasurement(source: LiveSource, curve: Curve): Measurement {
+  const levelsDb: number[] = [];
+  for (let index = 0; index < curve.powers.length; index++) {
+    levelsDb.push(Math.round(100 * getLevelDb(curve, index)) / 100);
+  }
+  return { ...getLiveConditions(source), levelsDb };
 }
 
 export function takeMeasurement(source: LiveSource, kind: LiveCurveKind): LiveResult<Measurement> {

@@ -2,15 +2,23 @@ import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 
-import { describeFileProblem } from '../../i18n/calibration/describeFileProblem';
-import { useLocale, useStores } from '../../ui/appContext';
-import { Banner } from '../../ui/Banner';
-import { IconButton } from '../../ui/IconButton';
-import { ProgressBar } from '../../ui/ProgressBar';
+import { describeFileProblem } from '../i18n/calibration/describeFileProblem';
+import type { CurveImporter } from '../stores/calibration/curveImporter';
+import { useLocale } from './appContext';
+import { Banner } from './Banner';
+import { IconButton } from './IconButton';
+import { ProgressBar } from './ProgressBar';
+
+interface ImportStatusProps {
+  importer: CurveImporter;
+  refusalTitle: string;
+}
 
 /** The progress of an import, or why its file was refused. */
-export const ImportStatus = observer(function ImportStatus() {
-  const { importer } = useStores().calibrations;
+export const ImportStatus = observer(function ImportStatus({
+  importer,
+  refusalTitle,
+}: ImportStatusProps) {
   const locale = useLocale();
   const { t } = locale;
   useEffect(() => () => importer.clearProblem(), [importer]);
@@ -21,7 +29,7 @@ export const ImportStatus = observer(function ImportStatus() {
   if (!importer.problem) return null;
   return (
     <Banner
-      title={t('calibration.problem.title')}
+      title={refusalTitle}
       message={describeFileProblem(locale, importer.problem)}
       trailing={
         <IconButton icon={X} label={t('common.close')} onPress={() => importer.clearProblem()} />

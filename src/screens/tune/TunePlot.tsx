@@ -1,0 +1,92 @@
+import Scan from 'lucide-react-native/icons/scan';
+import { observer } from 'mobx-react-lite';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { describeSpectrum } from '../../render/describeSpectrum';
+import { RADIUS, SPACING } from '../../theme/theme';
+import { useLocale, useStores, useTheme } from '../../ui/appContext';
+import { Legend } from '../../ui/plot/Legend';
+import { OverlayButton } from '../../ui/plot/OverlayButton';
+import type { PlotHandlers } from '../../ui/plot/plotHandlers';
+import { PlotView } from '../../ui/plot/PlotView';
+import { usePlotSummary } from '../../ui/plot/usePlotSummary';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+
+const TunePlotOverlay = observer(function TunePlotOverlay() {
+  const { tune, platform } = useStores();
+  const { t } = useLocale();
+  const theme = useTheme();
+  const { plot, job, measuring } = tune;
+  const { step } = job.values;
+  const isEmpty =
+    plot.legend.length === 0 && !measuring.isRunning && platform.graphics.canShowViews;
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.topRow}>
+        {plot.isMoved && (
+          <OverlayButton icon={Scan} label={t('plot.fit')} onPress={() => plot.resetView()} />
+        )}
+        <View style={styles.spacer} />
+        <Legend entries={plot.legend} />
+      </View>
+      {isEmpty && step !== 'target' && step !== 'report' && (
+        <Text
+          variant="label"
+          color="muted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={[styles.hint, { backgroundColor: theme.background }]}
+        >
+          {t(`tune.${step}.empty`)}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+export function TunePlot({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+  const { plot } = useStores().tune;
+  const summary = usePlotSummary(plot, describeSpectrum);
+  const handlers = useMemo<PlotHandlers>(
+    () => ({
+      onTransform: (transform) => plot.applyTransform(transform),
+      onTap: ({ x }) => plot.toggleCursorAt(x),
+      onDoubleTap: () => plot.resetView(),
+    }),
+    [plot],
+  );
+  return (
+    <View style={style}>
+      <PlotView testID="tune-plot" drawing={plot.drawing} handlers={handlers} summary={summary} />
+      <TunePlotOverlay />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    right: SPACING.sm,
+    bottom: SPACING.lg,
+    left: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  topRow: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
+  spacer: { flexGrow: 1, pointerEvents: 'none' },
+  hint: {
+    maxWidth: 300,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.sm,
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
+});
