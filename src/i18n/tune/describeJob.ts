@@ -73,19 +73,21 @@ function describeInput({ measurement, calibration }: MeasurementRecord, { t }: L
     .join(' · ');
 }
 
-/** Terms and descriptions of the target, each distinct input, and each kind of warning. */
+function describeWarnings({ warnings }: MeasurementRecord, { t }: Locale): string {
+  return warnings.map((warning) => t(`tune.warnings.${warning}.title`)).join(' · ');
+}
+
+/** Terms and descriptions of the target, each distinct input, and the warnings. */
 export function listConditions(job: TuningJob, locale: Locale): [string, string][] {
   const { t } = locale;
   const slots = listFilledSlots(job);
 
   /** A text that does not apply to every measurement names those that it applies to. */
-  function groupTexts(
-    term: string,
-    listTexts: (record: MeasurementRecord) => string[],
-  ): [string, string][] {
-    return [...new Set(slots.flatMap(({ record }) => listTexts(record)))].map((text) => {
+  function groupTexts(term: string, describeRecord: typeof describeInput): [string, string][] {
+    const texts = slots.map(({ record }) => describeRecord(record, locale));
+    return [...new Set(texts)].filter(Boolean).map((text) => {
       const names = slots
-        .filter(({ record }) => listTexts(record).includes(text))
+        .filter((_, index) => texts[index] === text)
         .map(({ side, stage }) => t(`tune.slots.${side}.${stage}`));
       return [term, names.length < slots.length ? `${text} (${names.join(', ')})` : text];
     });
@@ -93,9 +95,7 @@ export function listConditions(job: TuningJob, locale: Locale): [string, string]
 
   return [
     [t('tune.steps.target'), describeTarget(job, locale)],
-    ...groupTexts(t('analyzer.input.title'), (record) => [describeInput(record, locale)]),
-    ...groupTexts(t('tune.report.warning'), ({ warnings }) =>
-      warnings.map((warning) => t(`tune.warnings.${warning}.title`)),
-    ),
+    ...groupTexts(t('analyzer.input.title'), describeInput),
+    ...groupTexts(t('tune.report.warning'), describeWarnings),
   ];
 }

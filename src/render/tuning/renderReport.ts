@@ -23,10 +23,13 @@ import { createTuningScene } from './tuningScene';
 const PAPER_THEME = { ...THEMES.light, background: THEMES.light.surface };
 /** Of all plots side by side. */
 const TOTAL_PLOT_WIDTH = 690;
-const PLOT_HEIGHT = 290;
+/** By the number of plots. */
+const PLOT_HEIGHTS = [320, 290, 200];
 const PLOT_PIXEL_RATIO = 2.5;
-/** Further lines of the notes continue the last one, which bounds their height. */
-const MAX_NOTE_LINE_COUNT = 8;
+/** Notes that would need more rows lose their line breaks, which bounds their height. */
+const MAX_NOTE_ROW_COUNT = 9;
+/** For the widest characters. */
+const CHARACTERS_PER_ROW = 70;
 const MAX_TABLE_ROW_COUNT = 16;
 
 export interface ReportChannel {
@@ -89,8 +92,8 @@ function renderChannel(channel: ReportChannel, plotPng: Uint8Array, locale: Loca
 function renderNotes(notes: string, { t }: Locale): Markup | null {
   const lines = notes.split('\n').filter((line) => line.trim() !== '');
   if (lines.length === 0) return null;
-  const lastLine = lines.splice(MAX_NOTE_LINE_COUNT - 1).join(' · ');
-  const text = [...lines, lastLine].join('\n');
+  const rowCount = lines.reduce((sum, { length }) => sum + Math.ceil(length / CHARACTERS_PER_ROW), 0);
+  const text = lines.join(rowCount > MAX_NOTE_ROW_COUNT ? ' · ' : '\n');
   return markup`<section><h3>${t('tune.report.notes')}</h3><p class="notes">${text}</p></section>`;
 }
 
@@ -129,7 +132,7 @@ export function* renderReport(
   const { job, channels } = report;
   const allTraces = channels.flatMap(({ traces }) => traces);
   const scene = createTuningScene(allTraces, { rangeHz: job.rangeHz, isDifference: false });
-  const size = { width: TOTAL_PLOT_WIDTH / channels.length, height: PLOT_HEIGHT };
+  const size = { width: TOTAL_PLOT_WIDTH / channels.length, height: PLOT_HEIGHTS[channels.length - 1] };
   const columns: Markup[] = [];
   for (const channel of channels) {
     yield columns.length / channels.length;

@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -5,10 +6,10 @@ import Save from 'lucide-react-native/icons/save';
 import { observer } from 'mobx-react-lite';
 
 import type { MeasurementRecord } from '../../storage/tuningJobFormat';
+import { findNextPosition } from '../../stores/tune/nextPosition';
 import { useLocale, useStores } from '../../ui/appContext';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { ImportStatus } from '../../ui/ImportStatus';
 import { MicrophoneBanner } from '../../ui/readouts/MicrophoneBanner';
 import { useSheet } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
@@ -65,7 +66,6 @@ export const MeasureStep = observer(function MeasureStep() {
     <>
       {!microphone.pauseReason && <MicrophoneBanner />}
       {failure && <Banner message={t(`tune.measure.${failure}`)} />}
-      <ImportStatus importer={tune.importer} refusalTitle={t('tune.fileRefused')} />
       {record && <RecordBanners record={record} />}
       <SideChips />
       <StageCards />
@@ -94,6 +94,14 @@ export const MeasureActions = observer(function MeasureActions() {
   const props = { testID: 'tune-measure', onPress: () => void measuring.startRun() };
   if (!job.selectedRecord) {
     return <MainButton {...props} icon={Mic} label={t(`tune.measure.start.${job.values.side}`)} />;
+  }
+  if (job.selectedRecord.warnings.length > 0) {
+    return (
+      <>
+        <CompactButton icon={ArrowRight} label={t('tune.measure.keep')} onPress={() => job.update(findNextPosition(job.values))} />
+        <MainButton {...props} icon={RotateCcw} label={t('tune.measure.measureAgain')} />
+      </>
+    );
   }
   return (
     <>

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { InputButton } from '../analyzer/InputButton';
 import { CutControls } from '../generator/CutControls';
 import { LevelControls } from '../generator/LevelControls';
+import { formatLevel } from '../generator/signalLabels';
 import { ChipSection } from './ChipSection';
 import { NoiseButton } from './NoiseButton';
 import { SheetRow } from './SheetRow';
@@ -65,13 +66,15 @@ const SetupSheet = observer(function SetupSheet() {
 });
 
 export const SetupRow = observer(function SetupRow() {
-  const { durationSeconds, mode, noiseSource } = useStores().tune.job.values.setup;
+  const { tune, generator } = useStores();
+  const { durationSeconds, mode, noiseSource } = tune.job.values.setup;
   const locale = useLocale();
   const { t } = locale;
   const detail = [
     describeDuration(durationSeconds, locale),
     t(`common.modes.${mode}`),
     t(`tune.setup.sources.${noiseSource}`),
+    ...(noiseSource === 'phone' ? [formatLevel(generator.settings.levelDbfs, locale)] : []),
   ].join(' · ');
   return (
     <SheetRow

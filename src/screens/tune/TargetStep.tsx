@@ -9,7 +9,6 @@ import { TARGET_SHAPES } from '../../tuning/target';
 import { useLocale, useStores } from '../../ui/appContext';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { ChoiceSheet } from '../../ui/ChoiceSheet';
-import { ImportStatus } from '../../ui/ImportStatus';
 import { ListRow } from '../../ui/ListRow';
 import { Slider } from '../../ui/Slider';
 import { SwitchRow } from '../../ui/SwitchRow';
@@ -93,7 +92,6 @@ export const TargetStep = observer(function TargetStep() {
   const { kind, file, offsetDb, isShownOnAnalyzer } = job.values.target;
   return (
     <>
-      <ImportStatus importer={importer} refusalTitle={t('tune.fileRefused')} />
       <ChipGroup
         label={t('tune.steps.target')}
         options={TARGET_KINDS.map((value) => ({ value, label: t(`tune.target.kinds.${value}`) }))}

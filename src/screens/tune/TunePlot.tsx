@@ -1,3 +1,4 @@
+import Minimize from 'lucide-react-native/icons/minimize';
 import Scan from 'lucide-react-native/icons/scan';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
@@ -20,7 +21,7 @@ const TunePlotOverlay = observer(function TunePlotOverlay() {
   const { plot, job, measuring } = tune;
   const { step } = job.values;
   const isEmpty =
-    plot.legend.length === 0 && !measuring.isRunning && platform.graphics.canShowViews;
+    plot.legend.length === 0 && !measuring.isRunning && platform.graphics.PictureView !== null;
   return (
     <View style={styles.overlay}>
       <View style={styles.topRow}>
@@ -30,6 +31,9 @@ const TunePlotOverlay = observer(function TunePlotOverlay() {
         <View style={styles.spacer} />
         <Legend entries={plot.legend} />
       </View>
+      {plot.isFullScreen && (
+        <OverlayButton icon={Minimize} label={t('plot.exitFullScreen')} onPress={() => plot.toggleFullScreen()} style={styles.exitButton} />
+      )}
       {isEmpty && step !== 'target' && step !== 'report' && (
         <Text
           variant="label"
@@ -51,7 +55,7 @@ export function TunePlot({ style }: { style: StyleProp<ViewStyle> }): ReactNode 
     () => ({
       onTransform: (transform) => plot.applyTransform(transform),
       onTap: ({ x }) => plot.toggleCursorAt(x),
-      onDoubleTap: () => plot.resetView(),
+      onDoubleTap: () => plot.toggleFullScreen(),
     }),
     [plot],
   );
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     pointerEvents: 'box-none',
   },
+  exitButton: { position: 'absolute', right: 0, bottom: SPACING.sm },
   spacer: { flexGrow: 1, pointerEvents: 'none' },
   hint: {
     maxWidth: 300,

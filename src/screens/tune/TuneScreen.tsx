@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ComponentType } from 'react';
+import { useEffect, useRef, type ComponentType } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { TuningStep } from '../../storage/tuningJobFormat';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/theme';
-import { useStores } from '../../ui/appContext';
+import { useLocale, useStores } from '../../ui/appContext';
+import { ImportStatus } from '../../ui/ImportStatus';
 import { UnreadableBanner } from '../../ui/UnreadableBanner';
 import { useWindowLayout } from '../../ui/useLayout';
 import { AdviceActions, AdviceStep } from './AdviceStep';
@@ -30,9 +31,40 @@ const PANELS: Record<TuningStep | 'run', { Body: ComponentType; Actions: Compone
   report: { Body: ReportStep, Actions: ReportActions },
 };
 
+interface StepPanelProps {
+  name: keyof typeof PANELS;
+  isBesidePlot: boolean;
+}
+
+const StepPanel = observer(function StepPanel({ name, isBesidePlot }: StepPanelProps) {
+  const { job, importer, advice } = useStores().tune;
+  const { t } = useLocale();
+  const scrollView = useRef<ScrollView>(null);
+  const { isCalculating } = advice;
+  useEffect(() => {
+    if (isCalculating) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [isCalculating]);
+
+  const { Body, Actions } = PANELS[name];
+  return (
+    <View style={isBesidePlot ? styles.sidePanel : styles.panel}>
+      <ScrollView ref={scrollView} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <UnreadableBanner problems={job.problem ? [job.problem] : []} />
+        <Body />
+      </ScrollView>
+      <View style={styles.footer}>
+        <ImportStatus importer={importer} refusalTitle={t('tune.fileRefused')} />
+        <View style={styles.actions}>
+          <Actions />
+        </View>
+      </View>
+    </View>
+  );
+});
+
 /** The plot stays in view, above or beside the scrolling controls of the current step. */
 export const TuneScreen = observer(function TuneScreen() {
-  const { job, measuring, noise } = useStores().tune;
+  const { job, measuring, noise, plot } = useStores().tune;
   const { isWide, height } = useWindowLayout();
   const { isLoaded } = job;
   useEffect(() => {
@@ -42,30 +74,16 @@ export const TuneScreen = observer(function TuneScreen() {
   if (!isLoaded) return null;
 
   const panelName = measuring.isRunning ? 'run' : job.values.step;
-  const { Body, Actions } = PANELS[panelName];
   const hasPlot = panelName !== 'report';
   const isBesidePlot = isWide && hasPlot;
   return (
     <View style={styles.fill}>
-      <TuneHeader />
+      {!plot.isFullScreen && <TuneHeader />}
       <View style={[styles.fill, isBesidePlot && styles.row]}>
         {hasPlot && (
-          <TunePlot style={isWide ? styles.fill : { height: (height - RESERVED_HEIGHT) / 2 }} />
+          <TunePlot style={isWide || plot.isFullScreen ? styles.fill : { height: (height - RESERVED_HEIGHT) / 2 }} />
         )}
-        <View style={isBesidePlot ? styles.sidePanel : styles.panel}>
-          <ScrollView
-            key={panelName}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <UnreadableBanner problems={job.problem ? [job.problem] : []} />
-            <Body />
-          </ScrollView>
-          <View style={styles.actions}>
-            <Actions />
-          </View>
-        </View>
+        {!plot.isFullScreen && <StepPanel key={panelName} name={panelName} isBesidePlot={isBesidePlot} />}
       </View>
     </View>
   );
@@ -82,10 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  actions: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
 });

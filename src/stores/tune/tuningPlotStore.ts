@@ -40,6 +40,7 @@ interface Dependencies {
 export class TuningPlotStore {
   readonly drawing: Drawing = (painter, bounds) =>
     drawTuningScene(painter, bounds, this.getScene());
+  isFullScreen = false;
   private readonly dependencies: Dependencies;
   private readonly hiddenIds = new Set<string>();
   private cursorHz: number | null = null;
@@ -98,6 +99,10 @@ export class TuningPlotStore {
     const tappedHz = getAxisValue(this.getScene().frequencyAxis, fraction);
     const snappedHz = SIXTHS.find(({ upperHz }) => tappedHz < upperHz)?.centerHz ?? null;
     this.cursorHz = snappedHz === this.cursorHz ? null : snappedHz;
+  }
+
+  toggleFullScreen(): void {
+    this.isFullScreen = !this.isFullScreen;
   }
 
   resetView(): void {

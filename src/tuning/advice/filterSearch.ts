@@ -11,7 +11,9 @@ const ITERATIONS_PER_SLICE = 4;
 const SEARCH_PENALTY_WEIGHT = 6;
 const FINAL_PENALTY_WEIGHTS = [6, 6, 6, 16, 16, 40, 40];
 /** A filter that lowers the deviation by less than this is not worth entering. */
-const MIN_IMPROVEMENT_DB = 0.005;
+const MIN_IMPROVEMENT_DB = 0.02;
+/** Fits whose deviations differ by less are taken to be the same minimum. */
+const MIN_DISTINCT_DB = 0.005;
 const MAX_BEAM_WIDTH = 4;
 /** Divided by the squared filter count to give the beam width, which bounds the duration. */
 const BEAM_BUDGET = 150;
@@ -32,16 +34,14 @@ function* tightenPenalties(
   return filters;
 }
 
-function isClearlyBetter({ errorsDb }: FitProblem, fit: Fit, other: Fit): boolean {
-  const getDeviationDb = ({ cost }: Fit): number => Math.sqrt(cost / errorsDb.length);
-  return getDeviationDb(other) - getDeviationDb(fit) >= MIN_IMPROVEMENT_DB;
+function getImprovementDb({ errorsDb }: FitProblem, fit: Fit, baseline: Fit): number {
+  return (Math.sqrt(baseline.cost) - Math.sqrt(fit.cost)) / Math.sqrt(errorsDb.length);
 }
 
-/** The best of `fits`. Fits of nearly equal cost are taken to be the same minimum. */
 function selectBeam(problem: FitProblem, fits: Fit[], beamWidth: number): Fit[] {
   return fits
     .sort((first, second) => first.cost - second.cost)
-    .filter((fit, index) => index === 0 || isClearlyBetter(problem, fits[index - 1], fit))
+    .filter((fit, index) => index === 0 || getImprovementDb(problem, fits[index - 1], fit) >= MIN_DISTINCT_DB)
     .slice(0, beamWidth);
 }
 
@@ -78,7 +78,7 @@ export function* searchFilters(
       yield progress;
       refined.push(refineFilters(problem, filters, options));
     }
-    const improved = refined.filter((fit) => isClearlyBetter(problem, fit, beam[0]));
+    const improved = refined.filter((fit) => getImprovementDb(problem, fit, beam[0]) >= MIN_IMPROVEMENT_DB);
     if (improved.length === 0) break;
     beam = selectBeam(problem, improved, beamWidth);
   }
