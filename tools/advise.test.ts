@@ -31,7 +31,15 @@ test('prints only Equalizer APO text', () => {
 test.each([
   ['--from 500 --to 100 --filters 3', '--from must be below --to', MEASUREMENT_TEXT],
   ['--from 50 --to 500 --filters 2.5', '--filters must be an integer', MEASUREMENT_TEXT],
-  ['--from 50 --to 500 --filters 3', 'list of EQ filters', 'Filter 1: ON PK Fc 50 Hz Gain -3 dB Q 2'],
+  [
+    '--from 50 --to 500 --filters 3',
+    'list of EQ filters',
+    'Filter 1: ON PK Fc 50 Hz Gain -3 dB Q 2',
+  ],
 ])('%s fails with "%s"', (options, message, text) => {
-  expect(runAdvise(text, options)).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining(message) });
+  expect(runAdvise(text, options)).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining(message),
+  });
 });

@@ -29,7 +29,9 @@ test('a dense target keeps its level at a band center', () => {
 });
 
 test('a sixth is the power mean of its rows', () => {
-  const levels = parseMeasurement(createRows(40, (index) => [805 + 10 * index, index % 2 ? 70 : 60]));
+  const levels = parseMeasurement(
+    createRows(40, (index) => [805 + 10 * index, index % 2 ? 70 : 60]),
+  );
   const [{ db }] = listReliablePoints(levels, { min: 1000, max: 1000 });
   expect(db).toBeWithin(10 * Math.log10((1e7 + 1e6) / 2), 0.001);
 });
@@ -40,18 +42,24 @@ test('sixths outside the file are faded', () => {
   expect([points[0].hz, points.at(-1).hz].map(Math.round)).toEqual([100, 1000]);
 });
 
-test.each(['oct3', 'fft'])('an A-weighted %s export of pink noise imports as flat', async (mode) => {
-  const { settings, exporting, platform } = await createRunningStores(new Float32Array());
-  settings.update({ mode, weighting: 'A' });
-  platform.audio.pushSamples(createPinkNoise({ seconds: 4 }));
-  await exporting.exportLiveCsv('averaged');
-  const levels = parseMeasurement(Buffer.concat(platform.files.sharedFiles[0].chunks));
-  expect(computeDeviation(levels, { min: 100, max: 10000 }).rmsDb).toBeLessThan(0.15);
-});
+test.each(['oct3', 'fft'])(
+  'an A-weighted %s export of pink noise imports as flat',
+  async (mode) => {
+    const { settings, exporting, platform } = await createRunningStores(new Float32Array());
+    settings.update({ mode, weighting: 'A' });
+    platform.audio.pushSamples(createPinkNoise({ seconds: 4 }));
+    await exporting.exportLiveCsv('averaged');
+    const levels = parseMeasurement(Buffer.concat(platform.files.sharedFiles[0].chunks));
+    expect(computeDeviation(levels, { min: 100, max: 10000 }).rmsDb).toBeLessThan(0.15);
+  },
+);
 
 test.each([
   ['equalizerList', 'Preamp: -3 dB\nFilter 1: ON PK Fc 50 Hz Gain -3.0 dB Q 2.00'],
-  ['equalizerList', 'Filter Settings file\r\n\r\nFilter  1: ON  PK       Fc    63.0 Hz  Gain  -5.0 dB  Q  4.00'],
+  [
+    'equalizerList',
+    'Filter Settings file\r\n\r\nFilter  1: ON  PK       Fc    63.0 Hz  Gain  -5.0 dB  Q  4.00',
+  ],
   ['tooFewPoints', '1000 0'],
   ['noAudioBand', '0.02 6.5\n1 0\n20 -3'],
   ['levelNotInDb', '20 4000\n20000 0'],

@@ -67,7 +67,9 @@ test('on the Analyzer, the target has the bands, weighting and unit of the bars'
   await freezeNoise(stores, { mode: 'oct1', weighting: 'A' });
   stores.tune.target.setShownOnAnalyzer(true);
   const liveDb = listLevelsDb(stores.analysis.getCurve('averaged'));
-  const targetDb = listLevelsDb(stores.plot.getScene().traces.find(({ style }) => style === 'tolerance').curve);
+  const targetDb = listLevelsDb(
+    stores.plot.getScene().traces.find(({ style }) => style === 'tolerance').curve,
+  );
   expect(targetDb.map((levelDb, index) => levelDb - liveDb[index])).toBeWithin(0, 0.15);
 });
 
@@ -110,7 +112,11 @@ test('the advice is shared as Equalizer APO text, with decimal points in German'
   const stores = await createTuningStores();
   stores.settings.update({ language: 'de' });
   await importMeasurement(stores, { side: 'left' });
-  await importMeasurement(stores, { side: 'right', levelDb: 76.5, filters: [{ frequencyHz: 500, gainDb: 6, q: 0.7 }] });
+  await importMeasurement(stores, {
+    side: 'right',
+    levelDb: 76.5,
+    filters: [{ frequencyHz: 500, gainDb: 6, q: 0.7 }],
+  });
   await stores.tune.advice.calculateAdvice();
   await stores.tune.advice.shareAdvice();
   expect(Buffer.concat(stores.platform.files.sharedFiles[0].chunks).toString()).toBe(
@@ -122,5 +128,8 @@ test('a refused target file leaves the target as it was', async () => {
   const { tune, platform } = await createTuningStores();
   platform.files.setPickedFile('eq.txt', Buffer.from('Filter 1: ON PK Fc 50 Hz Gain -3 dB Q 2'));
   await tune.target.selectKind('file');
-  expect([tune.importer.problem.cause, tune.job.values.target.kind]).toEqual(['equalizerList', 'flat']);
+  expect([tune.importer.problem.cause, tune.job.values.target.kind]).toEqual([
+    'equalizerList',
+    'flat',
+  ]);
 });

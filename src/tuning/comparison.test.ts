@@ -6,7 +6,10 @@ import { computeDeviation, computeSharedDeviationsDb, subtractLevels } from './c
 
 test('the same pink noise in sixths and in thirds has no difference', () => {
   const thirds = sampleResponse(createBands('oct3', 'centered', 48000), () => 63.01);
-  const difference = subtractLevels(sampleResponse(SIXTHS, () => 60), thirds);
+  const difference = subtractLevels(
+    sampleResponse(SIXTHS, () => 60),
+    thirds,
+  );
   expect(difference.levelsDb).toHaveLength(31);
   expect(difference.levelsDb).toBeWithin(0, 0.01);
 });

@@ -2,7 +2,13 @@ import { expect, test } from 'vitest';
 
 import { createBands } from '../measurement/bands/bandGrid';
 import { sampleResponse, SIXTHS } from './bandLevels';
-import { alignTarget, createTargetLevels, CROSSOVER_SLOPES, getTargetDb, TARGET_SHAPES } from './target';
+import {
+  alignTarget,
+  createTargetLevels,
+  CROSSOVER_SLOPES,
+  getTargetDb,
+  TARGET_SHAPES,
+} from './target';
 
 const FLAT = { response: TARGET_SHAPES.flat, highPass: null, lowPass: null };
 
@@ -15,10 +21,13 @@ test.each([
   expect(getTargetDb({ ...FLAT, response: TARGET_SHAPES.car }, hz)).toBeWithin(expectedDb, 0.02);
 });
 
-test.each(CROSSOVER_SLOPES)('a crossover of %d dB per octave is 6 dB down at its frequency', (slopeDbPerOctave) => {
-  const target = { ...FLAT, highPass: { frequencyHz: 80, slopeDbPerOctave } };
-  expect(getTargetDb(target, 80)).toBeWithin(-6.02, 0.01);
-});
+test.each(CROSSOVER_SLOPES)(
+  'a crossover of %d dB per octave is 6 dB down at its frequency',
+  (slopeDbPerOctave) => {
+    const target = { ...FLAT, highPass: { frequencyHz: 80, slopeDbPerOctave } };
+    expect(getTargetDb(target, 80)).toBeWithin(-6.02, 0.01);
+  },
+);
 
 test('a 24 dB low-pass is two second-order Butterworth filters in series', () => {
   const target = { ...FLAT, lowPass: { frequencyHz: 2000, slopeDbPerOctave: 24 } };
@@ -35,7 +44,10 @@ test('a target of two points is a straight line over log frequency', () => {
 });
 
 test('the target reads 3 dB more in thirds than in sixths, as pink noise does', () => {
-  expect(createTargetLevels(FLAT, createBands('oct3', 'centered', 48000), 70).levelsDb).toBeWithin(73.01, 0.01);
+  expect(createTargetLevels(FLAT, createBands('oct3', 'centered', 48000), 70).levelsDb).toBeWithin(
+    73.01,
+    0.01,
+  );
 });
 
 test('the target aligns to the passband of a woofer, not to its roll-off', () => {

@@ -26,7 +26,11 @@ test('a job goes through all five steps and survives a restart', async ({ openAp
     createSilence(7, MICROPHONE_RATE_HZ),
     applyEqualizer(createMicrophoneNoise(-30), speaker, MICROPHONE_RATE_HZ),
   );
-  const page = await openApp({ microphone, initScript: recordPrinting, viewport: { width: 320, height: 568 } });
+  const page = await openApp({
+    microphone,
+    initScript: recordPrinting,
+    viewport: { width: 320, height: 568 },
+  });
   await openTune(page);
 
   await test.step('measure', async () => {
@@ -77,7 +81,9 @@ test('a job goes through all five steps and survives a restart', async ({ openAp
     await page.reload();
     const { reportPage } = await printReport(page);
     await expect(reportPage.getByText('<b>Golf</b> & Co')).toBeVisible();
-    await expect(reportPage.locator('.deviation')).toContainText(/Before 2\.[0-2] dB\s*After 0\.0 dB/);
+    await expect(reportPage.locator('.deviation')).toContainText(
+      /Before 2\.[0-2] dB\s*After 0\.0 dB/,
+    );
     expect(await countPdfPages(reportPage, 'A4')).toBe(1);
   });
 });
@@ -88,12 +94,19 @@ test('three sides with 31 faders and the longest notes print on one page', async
   left.advice.kind = 'graphic31';
   left.advice.filters = Array(31).fill({ frequencyHz: 12500, gainDb: -10.5, q: 4.32 });
   job.data.channels = { left, right: left, both: left };
-  job.data.report = { shop: 'W'.repeat(80), customer: 'W'.repeat(80), notes: `${'W'.repeat(29)}\n`.repeat(20) };
+  job.data.report = {
+    shop: 'W'.repeat(80),
+    customer: 'W'.repeat(80),
+    notes: `${'W'.repeat(29)}\n`.repeat(20),
+  };
   const page = await openApp({ initScript: recordPrinting });
   await openTune(page);
   await storeDocuments(page, { 'tuning-job': JSON.stringify(job) });
 
   const { reportPage, fontFamilies } = await printReport(page);
   expect(fontFamilies).toContain('Pretendard');
-  expect([await countPdfPages(reportPage, 'A4'), await countPdfPages(reportPage, 'Letter')]).toEqual([1, 1]);
+  expect([
+    await countPdfPages(reportPage, 'A4'),
+    await countPdfPages(reportPage, 'Letter'),
+  ]).toEqual([1, 1]);
 });

@@ -32,10 +32,14 @@ export function getCookbookGainDb(filters, frequencyHz) {
 }
 
 /** `samples` after a processor that has been set to `filters` and `channelGainDb`. */
-export function applyEqualizer(samples, { filters, channelGainDb = 0 }, sampleRateHz = SAMPLE_RATE_HZ) {
+export function applyEqualizer(
+  samples,
+  { filters, channelGainDb = 0 },
+  sampleRateHz = SAMPLE_RATE_HZ,
+) {
   let signal = Float64Array.from(samples, (sample) => sample * 10 ** (channelGainDb / 20));
   for (const filter of filters) {
- const { numerator: b, denominator: a } = getCoefficients(filter, sampleRateHz);
+    const { numerator: b, denominator: a } = getCoefficients(filter, sampleRateHz);
     const output = new Float64Array(signal.length);
     for (let index = 2; index < signal.length; index++) {
       const feedforward =
@@ -49,7 +53,10 @@ export function applyEqualizer(samples, { filters, channelGainDb = 0 }, sampleRa
 
 /** A measurement file of `filters` around `levelDb`, with eight rows centered in each sixth. */
 export function createMeasurementText(filters, levelDb = 75) {
-  const frequenciesHz = Array.from({ length: 488 }, (_, index) => 10 ** (1.275 + (index + 0.5) / 160));
+  const frequenciesHz = Array.from(
+    { length: 488 },
+    (_, index) => 10 ** (1.275 + (index + 0.5) / 160),
+  );
   return frequenciesHz
     .map((hz) => `${hz.toFixed(2)}\t${(levelDb + getCookbookGainDb(filters, hz)).toFixed(2)}`)
     .join('\n');

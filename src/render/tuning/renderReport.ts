@@ -92,7 +92,10 @@ function renderChannel(channel: ReportChannel, plotPng: Uint8Array, locale: Loca
 function renderNotes(notes: string, { t }: Locale): Markup | null {
   const lines = notes.split('\n').filter((line) => line.trim() !== '');
   if (lines.length === 0) return null;
-  const rowCount = lines.reduce((sum, { length }) => sum + Math.ceil(length / CHARACTERS_PER_ROW), 0);
+  const rowCount = lines.reduce(
+    (sum, { length }) => sum + Math.ceil(length / CHARACTERS_PER_ROW),
+    0,
+  );
   const text = lines.join(rowCount > MAX_NOTE_ROW_COUNT ? ' · ' : '\n');
   return markup`<section><h3>${t('tune.report.notes')}</h3><p class="notes">${text}</p></section>`;
 }
@@ -132,7 +135,10 @@ export function* renderReport(
   const { job, channels } = report;
   const allTraces = channels.flatMap(({ traces }) => traces);
   const scene = createTuningScene(allTraces, { rangeHz: job.rangeHz, isDifference: false });
-  const size = { width: TOTAL_PLOT_WIDTH / channels.length, height: PLOT_HEIGHTS[channels.length - 1] };
+  const size = {
+    width: TOTAL_PLOT_WIDTH / channels.length,
+    height: PLOT_HEIGHTS[channels.length - 1],
+  };
   const columns: Markup[] = [];
   for (const channel of channels) {
     yield columns.length / channels.length;

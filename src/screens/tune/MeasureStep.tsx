@@ -98,7 +98,11 @@ export const MeasureActions = observer(function MeasureActions() {
   if (job.selectedRecord.warnings.length > 0) {
     return (
       <>
-        <CompactButton icon={ArrowRight} label={t('tune.measure.keep')} onPress={() => job.update(findNextPosition(job.values))} />
+        <CompactButton
+          icon={ArrowRight}
+          label={t('tune.measure.keep')}
+          onPress={() => job.update(findNextPosition(job.values))}
+        />
         <MainButton {...props} icon={RotateCcw} label={t('tune.measure.measureAgain')} />
       </>
     );

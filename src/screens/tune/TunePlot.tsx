@@ -32,7 +32,12 @@ const TunePlotOverlay = observer(function TunePlotOverlay() {
         <Legend entries={plot.legend} />
       </View>
       {plot.isFullScreen && (
-        <OverlayButton icon={Minimize} label={t('plot.exitFullScreen')} onPress={() => plot.toggleFullScreen()} style={styles.exitButton} />
+        <OverlayButton
+          icon={Minimize}
+          label={t('plot.exitFullScreen')}
+          onPress={() => plot.toggleFullScreen()}
+          style={styles.exitButton}
+        />
       )}
       {isEmpty && step !== 'target' && step !== 'report' && (
         <Text

@@ -48,7 +48,12 @@ const StepPanel = observer(function StepPanel({ name, isBesidePlot }: StepPanelP
   const { Body, Actions } = PANELS[name];
   return (
     <View style={isBesidePlot ? styles.sidePanel : styles.panel}>
-      <ScrollView ref={scrollView} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollView}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <UnreadableBanner problems={job.problem ? [job.problem] : []} />
         <Body />
       </ScrollView>
@@ -81,9 +86,15 @@ export const TuneScreen = observer(function TuneScreen() {
       {!plot.isFullScreen && <TuneHeader />}
       <View style={[styles.fill, isBesidePlot && styles.row]}>
         {hasPlot && (
-          <TunePlot style={isWide || plot.isFullScreen ? styles.fill : { height: (height - RESERVED_HEIGHT) / 2 }} />
+          <TunePlot
+            style={
+              isWide || plot.isFullScreen ? styles.fill : { height: (height - RESERVED_HEIGHT) / 2 }
+            }
+          />
         )}
-        {!plot.isFullScreen && <StepPanel key={panelName} name={panelName} isBesidePlot={isBesidePlot} />}
+        {!plot.isFullScreen && (
+          <StepPanel key={panelName} name={panelName} isBesidePlot={isBesidePlot} />
+        )}
       </View>
     </View>
   );

@@ -12,7 +12,9 @@ import { findNextPosition } from './nextPosition';
 const FIXTURE_TEXT = readFileSync('test/fixtures/stored/tuning-job-v1.json', 'utf8');
 
 async function openFixture() {
-  const { tune } = await createTestStores({ documents: new MemoryDocuments({ 'tuning-job': FIXTURE_TEXT }) });
+  const { tune } = await createTestStores({
+    documents: new MemoryDocuments({ 'tuning-job': FIXTURE_TEXT }),
+  });
   await when(() => tune.job.isLoaded);
   return tune.job;
 }
@@ -36,7 +38,10 @@ test('a damaged job is reported and never overwritten', async () => {
   const documents = new MemoryDocuments({ 'tuning-job': '{"version":1' });
   const { tune } = await createTuningStores({ documents });
   await expect.poll(() => documents.texts.has('tuning-job-2')).toBe(true);
-  expect([tune.job.problem, documents.texts.get('tuning-job')]).toEqual(['damaged', '{"version":1']);
+  expect([tune.job.problem, documents.texts.get('tuning-job')]).toEqual([
+    'damaged',
+    '{"version":1',
+  ]);
 });
 
 test('a failed write is reported, and the change stays in memory', async () => {
@@ -62,7 +67,9 @@ test('a measurement outlives its reference', async () => {
 });
 
 test('at 50 references the job keeps the measurement, marked as unsaved', async () => {
-  const stores = await createTuningStores({ documents: new MemoryDocuments(createNumberedReferenceDocuments(50)) });
+  const stores = await createTuningStores({
+    documents: new MemoryDocuments(createNumberedReferenceDocuments(50)),
+  });
   await importMeasurement(stores);
   expect(stores.tune.records.isUnsaved(stores.tune.job.selectedRecord)).toBe(true);
 });

@@ -2,7 +2,12 @@ import { when } from 'mobx';
 import { expect, test } from 'vitest';
 
 import { createCalibrationText, UMIK_1_HEADER } from '../../../test/support/calibrationFiles';
-import { concatenateSignals, createPinkNoise, createSilence, createSine } from '../../../test/support/signals';
+import {
+  concatenateSignals,
+  createPinkNoise,
+  createSilence,
+  createSine,
+} from '../../../test/support/signals';
 import { createTuningStores, measureNoise, passQuietPhase } from '../../../test/support/tuning';
 import { listReliablePoints } from '../../tuning/bandLevels';
 import { getMeasurementLevels } from './scaledLevels';
@@ -15,7 +20,9 @@ const sliceNoise = (seconds) => NOISE.subarray(0, 48000 * seconds);
 
 /** From 50 Hz. A lower sixth holds too few lines of the periodic noise to follow the formula. */
 function listLevelsFrom50Hz({ measurement }) {
-  return listReliablePoints(getMeasurementLevels(measurement), { min: 50, max: 20000 }).map(({ db }) => db);
+  return listReliablePoints(getMeasurementLevels(measurement), { min: 50, max: 20000 }).map(
+    ({ db }) => db,
+  );
 }
 
 async function createStoresWithSetup(setup) {
@@ -43,7 +50,10 @@ test.each([
 
 test('the levels include the sensitivity of the calibration', async () => {
   const stores = await createTuningStores();
-  stores.platform.files.setPickedFile('mic.txt', Buffer.from(createCalibrationText({ header: UMIK_1_HEADER })));
+  stores.platform.files.setPickedFile(
+    'mic.txt',
+    Buffer.from(createCalibrationText({ header: UMIK_1_HEADER })),
+  );
   await stores.calibrations.saveDraft(await stores.calibrations.importDraft());
   const record = await measureNoise(stores, NOISE);
   expect(listLevelsFrom50Hz(record)).toBeWithin(SIXTH_LEVEL_DBFS + 121.5, 0.1);
@@ -70,8 +80,12 @@ test.each([
 ])('a band %d dB above a hum gives the faded bands %j', async (marginDb, expectedHz) => {
   const stores = await createTuningStores();
   const hum = createSine({ hz: 100, levelDbfs: SIXTH_LEVEL_DBFS - marginDb, seconds: 3.6 });
-  const { bands, fadedBands } = stores.tune.target.getRecordLevels(await measureNoise(stores, NOISE, hum));
-  expect(bands.filter((_, index) => fadedBands[index]).map(({ nominalHz }) => nominalHz)).toEqual(expectedHz);
+  const { bands, fadedBands } = stores.tune.target.getRecordLevels(
+    await measureNoise(stores, NOISE, hum),
+  );
+  expect(bands.filter((_, index) => fadedBands[index]).map(({ nominalHz }) => nominalHz)).toEqual(
+    expectedHz,
+  );
 });
 
 test('the wait for external noise is not part of the average', async () => {
@@ -128,7 +142,10 @@ test.each([
   stores.platform.audio.pushSamples(sliceNoise(6));
   await interruptRun(stores);
   await when(() => !stores.microphone.isActive && !stores.generator.isActive);
-  expect([stores.tune.measuring.failure, stores.tune.job.selectedRecord]).toEqual(['interrupted', null]);
+  expect([stores.tune.measuring.failure, stores.tune.job.selectedRecord]).toEqual([
+    'interrupted',
+    null,
+  ]);
 });
 
 test('a denied microphone ends the measurement', async () => {

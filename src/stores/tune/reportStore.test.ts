@@ -9,7 +9,9 @@ import { createTuningStores } from '../../../test/support/tuning';
 const graphics = await loadNodeGraphics();
 
 function openJob(printHtml) {
-  const documents = new MemoryDocuments({ 'tuning-job': readFileSync('test/fixtures/stored/tuning-job-v1.json', 'utf8') });
+  const documents = new MemoryDocuments({
+    'tuning-job': readFileSync('test/fixtures/stored/tuning-job-v1.json', 'utf8'),
+  });
   return createTuningStores({ documents, graphics, printer: { printHtml } });
 }
 
@@ -33,7 +35,9 @@ test('typed text and file names stay text', async () => {
 });
 
 test('the report names the input, its calibration and an estimated sensitivity', async () => {
-  expect((await printJob()).html).toContain('UMIK-1 · calibration “7000001” · microphone response corrected · dB SPL est.');
+  expect((await printJob()).html).toContain(
+    'UMIK-1 · calibration “7000001” · microphone response corrected · dB SPL est.',
+  );
 });
 
 test('the report names a clipped measurement', async () => {

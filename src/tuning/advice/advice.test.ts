@@ -11,7 +11,10 @@ import { DEFAULT_LIMITS, EQUALIZER_KINDS } from './equalizer';
 import { computeGainDb } from './peakingFilter';
 
 const FULL_RANGE_HZ = { min: 20, max: 20000 };
-const DENSE_FREQUENCIES_HZ = Array.from({ length: 3000 }, (_, index) => 10 * 2390 ** (index / 2999));
+const DENSE_FREQUENCIES_HZ = Array.from(
+  { length: 3000 },
+  (_, index) => 10 * 2390 ** (index / 2999),
+);
 
 function createError(filters, { offsetDb = 0, bands = SIXTHS } = {}) {
   return sampleResponse(bands, (hz) => offsetDb + getCookbookGainDb(filters, hz));
@@ -23,7 +26,9 @@ function getAdvice(error, { rangeHz = FULL_RANGE_HZ, ...equalizer } = {}) {
 }
 
 function listRemainingErrorsDb(error, filters, rangeHz = FULL_RANGE_HZ) {
-  return listReliablePoints(error, rangeHz).map(({ hz, db }) => db + getCookbookGainDb(filters, hz));
+  return listReliablePoints(error, rangeHz).map(
+    ({ hz, db }) => db + getCookbookGainDb(filters, hz),
+  );
 }
 
 function getHighestBoostDb(filters) {
@@ -40,7 +45,9 @@ test.each([30, 950, 12000, 20000])('the filter response at %d Hz is that of the 
 
 test('one filter inverts one resonance', () => {
   const error = createError([{ frequencyHz: 415, gainDb: 9, q: 4 }]);
-  expect(getAdvice(error, { filterCount: 1 }).filters).toEqual([{ frequencyHz: 415, gainDb: -9, q: 4 }]);
+  expect(getAdvice(error, { filterCount: 1 }).filters).toEqual([
+    { frequencyHz: 415, gainDb: -9, q: 4 },
+  ]);
 });
 
 test('three overlapping resonances take three of ten filters', () => {
@@ -54,7 +61,10 @@ test('three overlapping resonances take three of ten filters', () => {
 });
 
 test('a flat response gets no filter, only the channel gain', () => {
-  expect(getAdvice(createError([], { offsetDb: 4.2 }))).toMatchObject({ filters: [], channelGainDb: -4.2 });
+  expect(getAdvice(createError([], { offsetDb: 4.2 }))).toMatchObject({
+    filters: [],
+    channelGainDb: -4.2,
+  });
 });
 
 test('the channel gain brings the equalized mean to the target', () => {
@@ -79,7 +89,11 @@ test('a boost limit of 0 dB gives only cuts', () => {
 
 test.each(EQUALIZER_KINDS)('%s: faded bands are left out', (kind) => {
   const fadedBands = SIXTHS.map(({ centerHz }) => centerHz < 100);
-  const error = { bands: SIXTHS, fadedBands, levelsDb: fadedBands.map((isFaded) => (isFaded ? 20 : 0)) };
+  const error = {
+    bands: SIXTHS,
+    fadedBands,
+    levelsDb: fadedBands.map((isFaded) => (isFaded ? 20 : 0)),
+  };
   expect(getAdvice(error, { kind }).filters.filter(({ gainDb }) => gainDb !== 0)).toEqual([]);
 });
 
@@ -106,11 +120,15 @@ test('advice from thirds also holds between their centers', () => {
   ];
   const thirds = createError(resonances, { bands: createBands('oct3', 'centered', 48000) });
   const { filters } = getAdvice(thirds, { filterCount: 15 });
-  expect(DENSE_FREQUENCIES_HZ.map((hz) => getCookbookGainDb([...resonances, ...filters], hz))).toBeWithin(0, 1);
+  expect(
+    DENSE_FREQUENCIES_HZ.map((hz) => getCookbookGainDb([...resonances, ...filters], hz)),
+  ).toBeWithin(0, 1);
 });
 
 test('a range with two bands is refused', () => {
-  expect(() => getAdvice(createError([]), { rangeHz: { min: 1000, max: 1120 } })).toThrow(/fewer than 3 bands/);
+  expect(() => getAdvice(createError([]), { rangeHz: { min: 1000, max: 1120 } })).toThrow(
+    /fewer than 3 bands/,
+  );
 });
 
 const RANDOM_CASES = fc.sample(
@@ -119,20 +137,31 @@ const RANDOM_CASES = fc.sample(
     tiltDbPerBand: fc.integer({ min: -2, max: 2 }),
     kind: fc.constantFrom('parametric', ...EQUALIZER_KINDS),
     filterCount: fc.integer({ min: 1, max: 15 }),
-    rangeHz: fc.record({ min: fc.integer({ min: 20, max: 400 }), max: fc.integer({ min: 700, max: 20000 }) }),
+    rangeHz: fc.record({
+      min: fc.integer({ min: 20, max: 400 }),
+      max: fc.integer({ min: 700, max: 20000 }),
+    }),
   }),
   { seed: 8, numRuns: 24 },
 );
 
-test.each(RANDOM_CASES)('random response %#: the rounded filters keep every limit', ({ levelsDb, tiltDbPerBand, ...options }) => {
-  const error = { ...createError([]), levelsDb: levelsDb.map((db, index) => db + index * tiltDbPerBand) };
-  const filters = getAdvice(error, options).filters.filter(({ gainDb }) => gainDb !== 0);
-  const beforeDb = listRemainingErrorsDb(error, [], options.rangeHz);
-  const afterDb = listRemainingErrorsDb(error, filters, options.rangeHz);
-  const { min, max } = options.rangeHz;
-  expect(filters.filter(({ gainDb, q }) => gainDb < -12 || gainDb > 3 || q < 0.5 || q > 6)).toEqual([]);
-  expect(filters.filter(({ frequencyHz }) => frequencyHz < min || frequencyHz > max)).toEqual([]);
-  expect(getHighestBoostDb(filters)).toBeLessThan(3.001);
-  expect(computeMean(beforeDb) - computeMean(afterDb)).toBeLessThanOrEqual(3);
-  expect(computeRmsAboutMean(afterDb)).toBeLessThanOrEqual(computeRmsAboutMean(beforeDb));
-});
+test.each(RANDOM_CASES)(
+  'random response %#: the rounded filters keep every limit',
+  ({ levelsDb, tiltDbPerBand, ...options }) => {
+    const error = {
+      ...createError([]),
+      levelsDb: levelsDb.map((db, index) => db + index * tiltDbPerBand),
+    };
+    const filters = getAdvice(error, options).filters.filter(({ gainDb }) => gainDb !== 0);
+    const beforeDb = listRemainingErrorsDb(error, [], options.rangeHz);
+    const afterDb = listRemainingErrorsDb(error, filters, options.rangeHz);
+    const { min, max } = options.rangeHz;
+    expect(
+      filters.filter(({ gainDb, q }) => gainDb < -12 || gainDb > 3 || q < 0.5 || q > 6),
+    ).toEqual([]);
+    expect(filters.filter(({ frequencyHz }) => frequencyHz < min || frequencyHz > max)).toEqual([]);
+    expect(getHighestBoostDb(filters)).toBeLessThan(3.001);
+    expect(computeMean(beforeDb) - computeMean(afterDb)).toBeLessThanOrEqual(3);
+    expect(computeRmsAboutMean(afterDb)).toBeLessThanOrEqual(computeRmsAboutMean(beforeDb));
+  },
+);

@@ -41,7 +41,10 @@ function getImprovementDb({ errorsDb }: FitProblem, fit: Fit, baseline: Fit): nu
 function selectBeam(problem: FitProblem, fits: Fit[], beamWidth: number): Fit[] {
   return fits
     .sort((first, second) => first.cost - second.cost)
-    .filter((fit, index) => index === 0 || getImprovementDb(problem, fits[index - 1], fit) >= MIN_DISTINCT_DB)
+    .filter(
+      (fit, index) =>
+        index === 0 || getImprovementDb(problem, fits[index - 1], fit) >= MIN_DISTINCT_DB,
+    )
     .slice(0, beamWidth);
 }
 
@@ -78,7 +81,9 @@ export function* searchFilters(
       yield progress;
       refined.push(refineFilters(problem, filters, options));
     }
-    const improved = refined.filter((fit) => getImprovementDb(problem, fit, beam[0]) >= MIN_IMPROVEMENT_DB);
+    const improved = refined.filter(
+      (fit) => getImprovementDb(problem, fit, beam[0]) >= MIN_IMPROVEMENT_DB,
+    );
     if (improved.length === 0) break;
     beam = selectBeam(problem, improved, beamWidth);
   }

@@ -8,7 +8,9 @@ export function recordPrinting() {
   window.print = () => {
     window.top.printedPage = {
       html: `<!doctype html>${document.documentElement.outerHTML}`,
-      fontFamilies: [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family),
+      fontFamilies: [...document.fonts]
+        .filter(({ status }) => status === 'loaded')
+        .map(({ family }) => family),
     };
   };
 }
