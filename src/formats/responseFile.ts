@@ -25,6 +25,7 @@ const MIN_MEASUREMENT_POINT_COUNT = 8;
 const MIN_COVERED_SIXTH_COUNT = 3;
 /** A line of Equalizer APO, or of REW's filter settings. */
 const FILTER_LINE = /^"?(Filter\s*\d*:\s*(ON|OFF)\b|GraphicEQ:)/i;
+const MAX_SEARCHED_LINE_COUNT = 100;
 /** The header and the first row of this app's CSV export: its frequency and its weighting. */
 const EXPORT_START = /^frequency_hz,level_db,weighting,.*\s+([\d.]+),[-\d.]+,([ACZ]),/;
 const EXPORT_START_BYTES = 128;
@@ -34,7 +35,8 @@ export const TargetPointSchema = v.object({ hz: FrequencySchema, db: LevelSchema
 
 function* parsePoints(bytes: Uint8Array, minPointCount: number): SlicedTask<ResponsePoint[]> {
   const { rows, metadataLines } = yield* parseCurveFile(bytes);
-  if (rows.length < minPointCount && metadataLines.some((line) => FILTER_LINE.test(line))) {
+  const firstLines = metadataLines.slice(0, MAX_SEARCHED_LINE_COUNT);
+  if (rows.length < minPointCount && firstLines.some((line) => FILTER_LINE.test(line))) {
     throw new FileFormatError({ cause: 'equalizerList' });
   }
   const points = yield* selectPoints(rows, {
