@@ -16,7 +16,7 @@ import {
 
 /** Leaves room for the legend that the screen lays over the top of the plot. */
 const CURSOR_LABEL_OFFSET = 42;
-const DRAWING_ORDER = ['tolerance', 'hold', 'live', 'line'] as const;
+const DRAWING_ORDER = ['hold', 'live', 'tolerance', 'line'] as const;
 
 function drawTrace(painter: Painter, frame: PlotFrame, trace: PlotTrace): void {
   const { grid } = trace.curve;

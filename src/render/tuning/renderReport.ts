@@ -119,7 +119,7 @@ function renderPage({ job, date }: Report, columns: readonly Markup[], locale: L
     [t('tune.report.customer'), customer],
     [t('tune.report.date'), locale.formatDate(date)],
   ])}</dl>
-  <main>${columns}</main>
+  <main style="--plot-height: ${String(PLOT_HEIGHTS[columns.length - 1])}px">${columns}</main>
   ${renderNotes(notes, locale)}
   <footer><dl>${renderDefinitions([...listConditions(job, locale), [t('tune.report.method'), method]])}</dl></footer>
 </body>

@@ -13,7 +13,7 @@ export const REPORT_STYLES = markup`
 body {
   height: 252mm; display: flex; flex-direction: column; gap: 10px; color: ${text};
   font: 11px/1.35 Pretendard, -apple-system, 'Segoe UI', Roboto, 'Noto Sans', Arial, sans-serif;
-  font-variant-numeric: tabular-nums; overflow-wrap: anywhere;
+  font-variant-numeric: tabular-nums; overflow-wrap: anywhere; text-rendering: geometricPrecision;
   -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 header {
@@ -28,7 +28,7 @@ dl { display: grid; grid-template-columns: max-content 1fr; gap: 2px 14px; align
 .job dd { font-size: 13px; }
 main {
   flex: 0 1 auto; min-height: 0; display: grid; gap: 6px 20px; grid-auto-flow: column;
-  grid-auto-columns: minmax(0, 1fr); grid-template-rows: max-content minmax(0, max-content) repeat(3, max-content);
+  grid-auto-columns: minmax(0, 1fr); grid-template-rows: max-content minmax(0, var(--plot-height)) repeat(3, max-content);
 }
 img { width: 100%; height: 100%; object-fit: contain; }
 .legend { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 12px; font-size: 10px; }

@@ -17,6 +17,8 @@ export const TUNING_COLORS = {
   after: 'accent',
   predicted: THEMES.dark.traces[2],
   target: 'muted',
+  /** Visible on top of the live bars too. */
+  analyzerTarget: 'text',
 };
 
 interface TuningOptions {

@@ -75,7 +75,9 @@ export const SetupRow = observer(function SetupRow() {
     t(`common.modes.${mode}`),
     t(`tune.setup.sources.${noiseSource}`),
     ...(noiseSource === 'phone' ? [formatLevel(generator.settings.levelDbfs, locale)] : []),
-  ].join(' · ');
+  ]
+    .map((text) => text.replace(/ /g, '\u00a0'))
+    .join(' · ');
   return (
     <SheetRow
       testID="tune-setup"

@@ -47,7 +47,7 @@ export class TargetStore {
       {
         id: 'target',
         label: settings.locale.t('tune.steps.target'),
-        color: TUNING_COLORS.target,
+        color: TUNING_COLORS.analyzerTarget,
         style: 'tolerance',
         curve,
         isVisible: !this.isHiddenInLegend,
