@@ -24,7 +24,7 @@ export interface BandLevels {
   fadedBands: readonly boolean[];
 }
 
-export function isBandInRange({ centerHz }: Band, { min, max }: Range): boolean {
+function isBandInRange({ centerHz }: Band, { min, max }: Range): boolean {
   return centerHz >= min * (1 - RANGE_TOLERANCE) && centerHz <= max * (1 + RANGE_TOLERANCE);
 }
 
