@@ -6,7 +6,7 @@ import type { Rect } from './geometry';
  * `live`: bars, or a bold line over a gradient. `hold`: caps, or a light line. `line`: a thin line.
  * `tolerance`: a translucent band of ±3 dB.
  */
-export type TraceStyle = 'live' | 'hold' | 'line' | 'tolerance';
+type TraceStyle = 'live' | 'hold' | 'line' | 'tolerance';
 
 export interface LegendItem {
   /** Unique within a scene. */
