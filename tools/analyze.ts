@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { openSync, readFileSync, readSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { WINDOW_NAMES } from '../src/dsp/windows';
@@ -9,12 +9,27 @@ import { DEFAULT_ENGINE_SETTINGS, FFT_SIZES, MODES, WEIGHTINGS } from '../src/me
 import { analyzeRecording } from './analyzeRecording';
 import { parseChoice, parseNumberOption, readCurveOption, runCommand } from './commandLine';
 import { decodeWav } from './decodeWav';
+import type { ByteSource } from './wavChunks';
 
 const USAGE =
   'usage: analyze FILE.wav [--mode fft|oct1|oct3|oct6] [--weighting A|C|Z] [--fft-size N] [--window NAME] [--channel N] [--calibration FILE] [--sensitivity DB]';
 
 function roundNumbers(_: string, value: unknown): unknown {
   return typeof value === 'number' ? Number(value.toFixed(3)) : value;
+}
+
+/** Reads a file on demand, because `readFileSync` refuses more than 2 GiB. A pipe cannot seek. */
+function openByteSource(path: string): ByteSource {
+  const stats = statSync(path);
+  if (!stats.isFile()) return readFileSync(path);
+  const descriptor = openSync(path, 'r');
+  return {
+    length: stats.size,
+    subarray(startOffset, endOffset) {
+      const bytes = new Uint8Array(endOffset - startOffset);
+      return bytes.subarray(0, readSync(descriptor, bytes, { position: startOffset }));
+    },
+  };
 }
 
 /** A placeholder sensitivity, which the app would ask about, is not applied. */
@@ -54,7 +69,7 @@ void runCommand('analyze', () => {
   };
 
   const calibration = loadCalibration(values.calibration, values.sensitivity);
-  const recording = decodeWav(readFileSync(positionals[0]), Number(values.channel ?? 1));
+  const recording = decodeWav(openByteSource(positionals[0]), Number(values.channel ?? 1));
   const analysis = analyzeRecording(recording, settings, calibration);
   if (recording.channelCount > 1 && !values.channel) {
     console.error(

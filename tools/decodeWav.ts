@@ -1,16 +1,10 @@
-import { WaveFile } from 'wavefile';
+import { findWavChunks, readView, type ByteSource } from './wavChunks';
 
 const FORMAT_PCM = 1;
 const FORMAT_FLOAT = 3;
 const FORMAT_EXTENSIBLE = 0xfffe;
-
-interface FormatChunk {
-  audioFormat: number;
-  subformat: number[];
-  numChannels: number;
-  sampleRate: number;
-  blockAlign: number;
-}
+const SUBFORMAT_OFFSET = 24;
+const FRAMES_PER_READ = 65536;
 
 export interface Recording {
   /** One channel, full scale ±1. */
@@ -21,10 +15,7 @@ export interface Recording {
 
 type SampleReader = (view: DataView, offset: number) => number;
 
-/**
- * Readers by format code and bytes per sample. wavefile's own `getSamples` is not used, because it
- * reads extensible float files as integers.
- */
+/** Readers by format code and bytes per sample. */
 const SAMPLE_READERS: Record<number, Partial<Record<number, SampleReader>> | undefined> = {
   [FORMAT_PCM]: {
     1: (view, offset) => (view.getUint8(offset) - 128) / 2 ** 7,
@@ -38,34 +29,36 @@ const SAMPLE_READERS: Record<number, Partial<Record<number, SampleReader>> | und
   },
 };
 
-function parseContainer(bytes: Uint8Array): WaveFile {
-  try {
-    return new WaveFile(bytes);
-  } catch (error) {
-    throw new Error(`not a valid WAV file (${(error as Error).message})`);
-  }
+function readFormatCode(format: DataView): number {
+  const code = format.getUint16(0, true);
+  const hasSubformat = code === FORMAT_EXTENSIBLE && format.byteLength >= SUBFORMAT_OFFSET + 2;
+  return hasSubformat ? format.getUint16(SUBFORMAT_OFFSET, true) : code;
 }
 
 /** `channelNumber` counts from 1. */
-export function decodeWav(bytes: Uint8Array, channelNumber: number): Recording {
-  const wav = parseContainer(bytes);
-  if (wav.container === 'RIFX') throw new Error('big-endian WAV (RIFX) is not supported');
-  const { audioFormat, subformat, numChannels, sampleRate, blockAlign } = wav.fmt as FormatChunk;
-  const formatCode = audioFormat === FORMAT_EXTENSIBLE ? subformat[0] : audioFormat;
-  const bytesPerSample = blockAlign / numChannels;
+export function decodeWav(source: ByteSource, channelNumber: number): Recording {
+  const { format, data, maxFrameCount } = findWavChunks(source);
+  const formatCode = readFormatCode(format);
+  const channelCount = format.getUint16(2, true);
+  const sampleRateHz = format.getUint32(4, true);
+  const bytesPerFrame = format.getUint16(12, true);
+  const bytesPerSample = bytesPerFrame / channelCount;
   const readSample = SAMPLE_READERS[formatCode]?.[bytesPerSample];
   if (!readSample)
     throw new Error(
       `WAV format code ${formatCode} with ${bytesPerSample} bytes per sample is not PCM or float`,
     );
-  if (channelNumber > numChannels)
-    throw new Error(`channel ${channelNumber} does not exist: the file has ${numChannels}`);
+  if (channelNumber > channelCount)
+    throw new Error(`channel ${channelNumber} does not exist: the file has ${channelCount}`);
 
-  const data = (wav.data as { samples: Uint8Array }).samples;
-  const view = new DataView(data.buffer, data.byteOffset, data.byteLength);
   const channelOffset = (channelNumber - 1) * bytesPerSample;
-  const samples = new Float32Array(Math.floor(data.byteLength / blockAlign));
-  for (let index = 0; index < samples.length; index++)
-    samples[index] = readSample(view, index * blockAlign + channelOffset);
-  return { samples, sampleRateHz: sampleRate, channelCount: numChannels };
+  const samples = new Float32Array(Math.min(Math.floor(data.size / bytesPerFrame), maxFrameCount));
+  for (let startIndex = 0; startIndex < samples.length; startIndex += FRAMES_PER_READ) {
+    const block = samples.subarray(startIndex, startIndex + FRAMES_PER_READ);
+    const offset = data.offset + startIndex * bytesPerFrame;
+    const view = readView(source, { offset, size: block.length * bytesPerFrame });
+    for (let index = 0; index < block.length; index++)
+      block[index] = readSample(view, index * bytesPerFrame + channelOffset);
+  }
+  return { samples, sampleRateHz, channelCount };
 }
