@@ -33,7 +33,8 @@ export class Engine {
   /** Set by a caller that cannot keep up with the input: the hold then skips subframes. */
   isOverloaded = false;
   private readonly history: SampleHistory;
-  private readonly squaredHistory = new SampleHistory(Math.max(...FFT_SIZES));
+  /** A frame is checked after the whole chunk in which it ends. */
+  private readonly squaredHistory = new SampleHistory(Math.max(...FFT_SIZES) + MAX_CHUNK_SAMPLES);
   private readonly detector: Detector;
   private readonly meter: Meter;
   private settings: EngineSettings;

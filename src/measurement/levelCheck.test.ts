@@ -96,3 +96,9 @@ test('a weighted tone in the lowest bins gets no verdict', () => {
   const { check } = measureSignal(createSine({ hz: 100 }), { fftSize: 1024, weighting: 'A' });
   expect(check).toMatchObject({ verdict: 'none', reason: 'lowFrequency' });
 });
+
+test('there is no false alarm at 32,768 points once the history is compacted inside a block', () => {
+  const sampleRateHz = 96000;
+  const tone = createSine({ hz: 1000, seconds: 90, sampleRateHz });
+  expect(listVerdicts(tone, { fftSize: 32768, sampleRateHz })).not.toContain('failed');
+});
