@@ -26,6 +26,10 @@ export class IntervalQueue {
     }));
   }
 
+  get isEmpty(): boolean {
+    return this.poppedCount === this.pushedCount;
+  }
+
   /** Appends an interval and returns it for the caller to fill. */
   pushInterval(): MeterInterval {
     return this.intervals[this.pushedCount++ % this.intervals.length];
@@ -34,7 +38,7 @@ export class IntervalQueue {
   /** Removes and returns the oldest interval, if it ends at or before `maxEndIndex`. */
   popInterval(maxEndIndex: number): MeterInterval | null {
     const oldest = this.intervals[this.poppedCount % this.intervals.length];
-    if (this.poppedCount === this.pushedCount || oldest.endIndex > maxEndIndex) return null;
+    if (this.isEmpty || oldest.endIndex > maxEndIndex) return null;
     this.poppedCount++;
     return oldest;
   }

@@ -113,7 +113,13 @@ export class Meter {
   }
 
   private commitPendingIntervals(): void {
-    if (this.isGainKnown) this.commitIntervals(this.history.endIndex);
+    const { correction, fixedSpectrum, history } = this;
+    if (correction && !this.isGainKnown && !this.detector.queue.isEmpty) {
+      // The first frame is still incomplete, so the latest window takes its place.
+      fixedSpectrum.transformWindow(history.endIndex, fixedSpectrum.powers);
+      correction.updateGains(fixedSpectrum.powers);
+    }
+    this.commitIntervals(history.endIndex);
   }
 
   private commitIntervals(maxEndIndex: number): void {

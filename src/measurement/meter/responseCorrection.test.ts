@@ -79,3 +79,19 @@ test('a change of calibration resets Max and Leq', () => {
   engine.setCalibration(calibration);
   expect(engine.getReadings()).toMatchObject({ maxDb: null, leqDb: null, leqSeconds: 0 });
 });
+
+test.each([0.35, 0.65])('a run of %f s, without a fixed spectrum, is corrected', (seconds) => {
+  expect(measureSignal(createSine({ hz: 11000, seconds }), { calibration }).leqDb).toBeWithin(
+    96,
+    0.15,
+  );
+});
+
+test('Leq omits a burst that still waits for its correction at Reset', () => {
+  const quietTone = createSine({ hz: 11000, levelDbfs: -50 });
+  const burst = createSine({ hz: 11000, seconds: 0.05 });
+  const engine = runEngine(concatenateSignals(quietTone, burst), { calibration });
+  engine.reset();
+  engine.process(quietTone);
+  expect(engine.getReadings().leqDb).toBeWithin(66, 0.15);
+});
