@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 
+import { createTestStores } from '../../../test/stand-ins/testPlatform';
 import {
   advanceSeconds,
   createMonitoringStores,
@@ -8,6 +9,7 @@ import {
   installFakeClock,
   listLogs,
   playLevel,
+  resolveWithTimers,
   restartStores,
 } from '../../../test/support/levelMonitor';
 
@@ -17,6 +19,12 @@ installFakeClock();
 
 async function exportSeconds(stores) {
   return (await exportNewestLog(stores)).map((row) => Number(row.elapsed_s));
+}
+
+async function recordRun(stores, seconds) {
+  await stores.microphone.start();
+  await playLevel(stores, 90, seconds);
+  await stores.microphone.stop();
 }
 
 test('a pause has no rows', async () => {
@@ -105,6 +113,17 @@ test("the log continues after a restart, without the monitor's screen", async ()
   await restarted.microphone.start();
   await playLevel(restarted, 90, 2);
   expect(await exportSeconds(restarted)).toEqual([0, 1, 62, 63]);
+});
+
+test('two browser tabs that continue one log in turn keep all rows, in order', async () => {
+  const firstTab = await createMonitoringStores();
+  await recordRun(firstTab, 2);
+  const secondTab = await createTestStores({ documents: firstTab.platform.documents });
+  await resolveWithTimers(secondTab.levelMonitor.whenLoaded);
+  await recordRun(firstTab, 400);
+  await recordRun(secondTab, 2);
+  await recordRun(firstTab, 2);
+  expect(await exportSeconds(firstTab)).toEqual([...Array(406).keys()]);
 });
 
 test('a finished log does not continue after a restart', async () => {

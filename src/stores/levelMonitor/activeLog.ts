@@ -39,7 +39,7 @@ export class ActiveLog {
     this.storage = storage;
     this.conditions = conditions;
     // A stored chunk is never rewritten: it may be damaged or from a newer version.
-    this.chunkNumber = Math.max(0, ...index.chunkNumbers) + 1;
+    this.chunkNumber = Math.max(0, ...index.chunkNumbers);
     this.clock = lastRow ? createClockAfter(lastRow) : new LogClock(0, getLogStartTimeMs(index.id));
     this.rowsEndSecond = this.clock.second;
     this.clock.synchronize();
@@ -83,6 +83,8 @@ export class ActiveLog {
 
   private appendRow(row: LevelRow): void {
     const [second, , measuredMs] = row;
+    const isAfterGap = second > this.rowsEndSecond;
+    if (isAfterGap || this.chunkRows.length === 0) this.startChunk(second);
     this.openHistory(this.conditions).addRow(row);
     this.rowsEndSecond = second + 1;
     this.totalMeasuredMs += measuredMs;
@@ -92,8 +94,16 @@ export class ActiveLog {
     if (rows.length === MAX_CHUNK_ROWS) this.finishChunk();
   }
 
+  /**
+   * Numbers the chunk by its `firstSecond`. A counter would overwrite the chunks that another
+   * browser tab has added to the log during a gap.
+   */
+  private startChunk(firstSecond: number): void {
+    this.chunkNumber = Math.max(this.chunkNumber, firstSecond) + 1;
+    this.chunkRows = [];
+  }
+
   private finishChunk(): void {
-    if (this.chunkRows.length > 0) this.chunkNumber++;
     this.chunkRows = [];
   }
 }
