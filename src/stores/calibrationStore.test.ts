@@ -137,6 +137,17 @@ test('a suspended calibration can be moved to the current input', async () => {
   expect((await measureTone(stores)).leqDb).toBeWithin(94, 0.05);
 });
 
+test('moving a calibration keeps the sensitivity that another browser tab has stored', async () => {
+  const stores = await createUnpluggedStores();
+  const { documents } = stores.platform;
+  const { id } = stores.calibrations.activeItem;
+  const otherTab = await createTestStores({ documents });
+  await otherTab.calibrations.collection.updateItem(id, () => ({ sensitivityDb: 110 }));
+  await stores.microphone.start();
+  await stores.calibrations.moveToCurrentInput();
+  expect(JSON.parse(documents.texts.get(`calibration-${id}`)).data.sensitivityDb).toBe(110);
+});
+
 test('a calibration that is saved before the input has a name takes the first named input', async () => {
   const stores = await createCalibratedStores([{ id: '', name: '', kind: 'other' }]);
   stores.platform.audio.inputs = [USB_INPUT];

@@ -33,9 +33,13 @@ function isAssignedTo(item: StoredCalibration, input: DeviceIdentity | null): bo
 }
 
 /** A sensitivity that was matched on one input is only an estimate on another. */
-function assignInput(item: StoredCalibration, input: DeviceIdentity): StoredCalibration {
-  const { sensitivitySource: source } = item;
-  return { ...item, input, sensitivitySource: source === 'matched' ? 'estimated' : source };
+function getInputChanges(
+  item: StoredCalibration,
+  input: DeviceIdentity,
+): Partial<StoredCalibration> {
+  return item.sensitivitySource === 'matched'
+    ? { input, sensitivitySource: 'estimated' }
+    : { input };
 }
 
 /** The saved calibrations, and which of them the analysis applies. */
@@ -172,7 +176,7 @@ export class CalibrationStore {
   private async assignCurrentInput(item: StoredCalibration): Promise<boolean> {
     const input = this.currentInput;
     if (!input || isAssignedTo(item, input)) return true;
-    return this.collection.updateItem(item.id, (latest) => assignInput(latest, input));
+    return this.collection.updateItem(item.id, (latest) => getInputChanges(latest, input));
   }
 
   private async writeDraft(

@@ -7,7 +7,10 @@ import { PlatformError } from '../platform/platformError';
 import { NoticeStore } from './noticeStore';
 import { StoredCollection } from './storedCollection';
 
-const format = { version: 1, schema: v.object({ id: v.string(), value: v.number() }) };
+const format = {
+  version: 1,
+  schema: v.object({ id: v.string(), value: v.number(), name: v.optional(v.string()) }),
+};
 const ITEM = { id: 'a', value: 1 };
 const ITEM_TEXT = JSON.stringify({ version: 1, data: ITEM });
 
@@ -40,6 +43,23 @@ test('an update does not restore a deleted item', async () => {
   const { collection, documents } = openCollection();
   await Promise.all([collection.deleteItem('a'), collection.updateItem('a', () => ({ value: 2 }))]);
   expect(await loadItems(documents)).toEqual([]);
+});
+
+test('an update keeps the changes that another browser tab has stored', async () => {
+  const { collection, documents } = openCollection();
+  await collection.whenLoaded;
+  await openCollection(documents).collection.updateItem('a', () => ({ name: 'Before' }));
+  await collection.updateItem('a', () => ({ value: 2 }));
+  expect(await loadItems(documents)).toEqual([{ id: 'a', value: 2, name: 'Before' }]);
+});
+
+test('an update does not overwrite what a newer version has stored since the load', async () => {
+  const { collection, documents } = openCollection();
+  const newerText = JSON.stringify({ version: 2, data: {} });
+  await collection.whenLoaded;
+  await documents.writeText('item-a', newerText);
+  expect(await collection.updateItem('a', () => ({ value: 2 }))).toBe(false);
+  expect(await documents.readText('item-a')).toBe(newerText);
 });
 
 test.each([

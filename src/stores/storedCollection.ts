@@ -51,9 +51,9 @@ export class StoredCollection<Item extends { id: string }> {
     return this.enqueueChange(async () => {
       const current = this.items.find((item) => item.id === id);
       if (!current) return this.items;
-      const updated = { ...current, ...getChanges(current) };
-      await this.writeItem(updated);
-      return this.items.map((item) => (item === current ? updated : item));
+      const changes = getChanges(current);
+      await this.writeItem({ ...(await this.rereadItem(current)), ...changes });
+      return this.items.map((item) => (item === current ? { ...current, ...changes } : item));
     });
   }
 
@@ -62,6 +62,16 @@ export class StoredCollection<Item extends { id: string }> {
       await this.options.documents.deleteKey(this.options.keyPrefix + id);
       return this.items.filter((item) => item.id !== id);
     });
+  }
+
+  /** The stored state of `item`, which another browser tab may have changed since the load. */
+  private async rereadItem(item: Item): Promise<Item> {
+    const { documents, keyPrefix, format } = this.options;
+    const key = keyPrefix + item.id;
+    const result = await readDocument(documents, key, format);
+    if (result.status === 'loaded') return result.data;
+    if (result.status === 'missing') return item;
+    throw new Error(`cannot update document "${key}": status=${result.status}`);
   }
 
   private writeItem(item: Item): Promise<void> {
