@@ -8,7 +8,10 @@ function formatLocalTimestamp(date: Date): string {
 /** Keeps letters and digits of any script, and drops every ASCII sign, space and control character. */
 function sanitizeSubject(subject: string): string {
   // U+2000…U+206F holds spaces and the direction overrides that can disguise an extension.
-  const words = subject.split(/[^A-Za-z0-9\u00c0-\u1fff\u2070-\ud7a3]+/).filter(Boolean);
+  const words = subject
+    .normalize('NFC')
+    .split(/[^A-Za-z0-9\u00c0-\u1fff\u2070-\ud7a3]+/)
+    .filter(Boolean);
   return words.join('-').slice(0, MAX_SUBJECT_LENGTH);
 }
 

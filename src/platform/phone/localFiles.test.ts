@@ -41,3 +41,9 @@ test('a file is listed only when it is complete', async () => {
   await writer.close();
   expect(await files.listFiles('captures')).toEqual([FILE]);
 });
+
+test('a name that the disk stores decomposed is listed as it was written', async () => {
+  const name = '스펙트럼.png';
+  const disk = new MemoryDisk([[`captures/${name.normalize('NFD')}`, Buffer.from('photo')]]);
+  expect(await createLocalFiles(disk).listFiles('captures')).toEqual([{ ...FILE, name }]);
+});

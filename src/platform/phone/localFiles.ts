@@ -44,7 +44,8 @@ export function createLocalFiles(disk: Disk): LocalFiles {
     createWriter: (file) => runWrite(disk, () => openWriter(disk, file)),
     async listFiles(directory) {
       const names = disk.listNames(directory).filter((name) => !isTemporaryName(name));
-      return names.map((name) => ({ directory, name }));
+      // iOS stores names decomposed (NFD), and callers compare them with the names they wrote.
+      return names.map((name) => ({ directory, name: name.normalize('NFC') }));
     },
     deleteFile: async (file) => disk.deleteFile(file),
     // A file URI holds no resource.
