@@ -13,9 +13,13 @@ import { createStores } from './stores/createStores';
 import { FONT_FAMILY, SPACING, THEMES } from './theme/theme';
 import { AppProvider } from './ui/appContext';
 
-async function loadApp(platform: Promise<Platform>): Promise<ReactNode> {
+/**
+ * Call it after Skia has loaded its fonts. Android extracts each font to one cache file, and a
+ * concurrent `loadAsync` would truncate that file while Skia reads it.
+ */
+async function loadApp(platform: Platform): Promise<ReactNode> {
   const [stores] = await Promise.all([
-    platform.then(createStores),
+    createStores(platform),
     loadAsync({
       [FONT_FAMILY.regular]: FONT_ASSETS.regular,
       [FONT_FAMILY.semibold]: FONT_ASSETS.semibold,
@@ -43,7 +47,7 @@ function renderStartupFailure(error: unknown): ReactNode {
 /** Registers the app at once, as a phone requires, and shows it when `platform` is ready. */
 export function startApp(platform: Promise<Platform>): void {
   void preventAutoHideAsync();
-  const app = loadApp(platform).catch(renderStartupFailure);
+  const app = platform.then(loadApp).catch(renderStartupFailure);
   registerRootComponent(function Root() {
     const [content, setContent] = useState<ReactNode>(null);
     useEffect(() => {
