@@ -14,6 +14,8 @@ export function drawPolyline(
   color: string,
   width: number,
 ): void {
+  // Native Skia throws for an empty array, which CanvasKit accepts.
+  if (points.length === 0) return;
   painter.canvas.drawPoints(POINT_MODE_POLYGON, points, painter.getStrokePaint(color, width));
 }
 
