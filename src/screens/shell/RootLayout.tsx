@@ -12,6 +12,9 @@ import { CaptureActivity } from '../capture/CaptureActivity';
 import { GeneratorActivity } from '../generator/GeneratorActivity';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 
+/** By default, iOS 26 navigates back on a swipe anywhere, which conflicts with plots and sliders. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Keeps every screen inside the safe areas and above the keyboard. */
 export const RootLayout = observer(function RootLayout() {
   const { settings, plot, platform } = useStores();
@@ -30,7 +33,7 @@ export const RootLayout = observer(function RootLayout() {
               <CaptureActivity />
               <GeneratorActivity />
               {settings.values.isOnboarded ? (
-                <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
+                <Stack screenOptions={{ ...SCREEN_OPTIONS, contentStyle: background }} />
               ) : (
                 <OnboardingScreen />
               )}
