@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/theme';
@@ -14,6 +15,12 @@ export const NoticeToast = observer(function NoticeToast() {
   const locale = useLocale();
   const insets = useSafeAreaInsets();
   const notice = notices.current;
+  useEffect(() => {
+    // iOS has no live regions.
+    if (notice && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(notice.getText(locale));
+    }
+  }, [notice, locale]);
   if (!notice) return null;
   const isFailure = notice.kind === 'failure';
   const closeButton = (
