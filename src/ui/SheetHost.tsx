@@ -1,7 +1,8 @@
 import { createContext, Fragment, use, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { NoticeToast } from './NoticeToast';
+import { SheetLayer } from './SheetLayer';
 
 export const SHEET_TITLE_ID = 'sheet-title';
 
@@ -21,10 +22,7 @@ export function useSheet(): SheetControls {
   return controls;
 }
 
-/**
- * Holds the app's only Modal. iOS cannot present one modal while another closes, and a sheet at
- * the root keeps its state when a rotation rebuilds the screen that opened it.
- */
+/** Holds the open sheet. At the root it keeps its state when a rotation rebuilds the screen. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [{ sheet, key }, setState] = useState<{ sheet: ReactNode; key: number }>({
     sheet: null,
@@ -33,7 +31,11 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const dismissHandler = useRef<() => void>(undefined);
   const controls = useMemo<SheetControls>(
     () => ({
-      openSheet: (newSheet) => setState((state) => ({ sheet: newSheet, key: state.key + 1 })),
+      openSheet(newSheet) {
+        // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+        Keyboard.dismiss();
+        setState((state) => ({ sheet: newSheet, key: state.key + 1 }));
+      },
       closeSheet: () => setState((state) => ({ ...state, sheet: null })),
       setDismissHandler(handler) {
         dismissHandler.current = handler;
@@ -45,17 +47,10 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     <SheetContext value={controls}>
       {children}
       {sheet ? (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-labelledby={SHEET_TITLE_ID}
-          supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-          onRequestClose={() => dismissHandler.current?.()}
-        >
+        <SheetLayer titleId={SHEET_TITLE_ID} onRequestClose={() => dismissHandler.current?.()}>
           <Fragment key={key}>{sheet}</Fragment>
           <NoticeToast />
-        </Modal>
+        </SheetLayer>
       ) : (
         <NoticeToast />
       )}

@@ -93,3 +93,11 @@ test.each(['/', '/spectrogram'])('%s passes a picture to its Skia view', async (
   await measureTone(await openApp(pathname));
   expect(screen.UNSAFE_root.findAll((node) => node.props.picture).length).toBeGreaterThan(0);
 });
+
+test('a sheet opens over the screen and closes', async () => {
+  await measureTone(await openApp('/'));
+  fireEvent.press(screen.getByTestId('export'));
+  expect(screen.getByTestId('export-png')).toBeTruthy();
+  fireEvent.press(screen.getByLabelText('Close'));
+  expect(screen.queryByTestId('export-png')).toBeNull();
+});

@@ -7,10 +7,7 @@ import { Sheet } from '../../ui/Sheet';
 import { useSheet } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
 
-/**
- * Returns a function that closes the sheet once an export has succeeded. The sheet has to stay open
- * until then, because iOS cannot present a share sheet while a modal closes.
- */
+/** Returns a function that closes the sheet once an export has succeeded. */
 export function useCloseAfterExport(): (result: Promise<boolean>) => Promise<void> {
   const { closeSheet } = useSheet();
   return async (result) => {
