@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createStores } from '../../src/stores/createStores';
 import { AppProvider } from '../../src/ui/appContext';
@@ -101,3 +102,12 @@ test('a sheet opens over the screen and closes', async () => {
   fireEvent.press(screen.getByLabelText('Close'));
   expect(screen.queryByTestId('export-png')).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button leaves full screen', async () => {
+    const { plot } = (await openApp('/')).stores;
+    act(() => plot.toggleFullScreen());
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(plot.isFullScreen).toBe(false);
+  });
+}

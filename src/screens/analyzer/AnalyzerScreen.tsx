@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/theme';
 import { useLocale, useStores } from '../../ui/appContext';
 import { HiddenHeading } from '../../ui/HiddenHeading';
+import { useFullScreenBackButton } from '../../ui/plot/useFullScreenBackButton';
 import { MicrophoneBanner } from '../../ui/readouts/MicrophoneBanner';
 import { useWindowLayout } from '../../ui/useLayout';
 import { AnalyzerActions } from './AnalyzerActions';
@@ -14,9 +15,11 @@ import { SpectrogramLink } from './SpectrogramLink';
 import { ViewChips } from './ViewChips';
 
 export const AnalyzerScreen = observer(function AnalyzerScreen() {
-  const { isFullScreen } = useStores().plot;
+  const { plot } = useStores();
+  const { isFullScreen } = plot;
   const { t } = useLocale();
   const { isWide, isShort } = useWindowLayout();
+  useFullScreenBackButton(plot);
   return (
     <View style={[styles.fill, isWide && styles.wide]}>
       <View style={styles.fill}>
