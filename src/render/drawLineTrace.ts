@@ -33,9 +33,11 @@ export function drawLineTrace(painter: Painter, frame: PlotFrame, trace: PlotTra
     return;
   }
   if (trace.style === 'live' && !painter.isVideoFrame) {
-    painter.drawWithGradient(area, [`${color}70`, `${color}14`], (paint) =>
-      fillArea(painter, points, ({ y }) => Math.max(y, area.y + area.height), paint),
-    );
+    painter.drawWithGradient(area, [`${color}70`, `${color}14`], (paint) => {
+      // The line covers the fill's edge, whose anti-aliasing would double the cost.
+      paint.setAntiAlias(false);
+      fillArea(painter, points, ({ y }) => Math.max(y, area.y + area.height), paint);
+    });
   }
   drawPolyline(painter, points, color, LINE_WIDTHS[trace.style]);
 }

@@ -13,7 +13,8 @@ export class WebGlRenderer {
 
   constructor(element: HTMLCanvasElement) {
     this.element = element;
-    this.contextHandle = CanvasKit.GetWebGLContext(element);
+    // Skia computes edge coverage itself, so multisampling would only add cost.
+    this.contextHandle = CanvasKit.GetWebGLContext(element, { antialias: 0, depth: 0 });
     const context = CanvasKit.MakeWebGLContext(this.contextHandle);
     if (!context) throw new Error('CanvasKit cannot create a WebGL context');
     this.context = context;
