@@ -38,10 +38,6 @@ export function createCurveFromLevels(grid: FrequencyGrid, levelsDb: readonly nu
   return { grid, powers, offsetDb: 0 };
 }
 
-export function copyCurve(curve: Curve): Curve {
-  return { ...curve, powers: curve.powers.slice() };
-}
-
 export function getFrequencyHz(grid: FrequencyGrid, index: number): number {
   switch (grid.kind) {
     case 'fft':

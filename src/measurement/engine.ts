@@ -151,7 +151,7 @@ export class Engine {
     this.lostSampleCount = 0;
   }
 
-  /** The curve shares the engine's buffer: use `copyCurve` to keep it. Unmeasured powers are 0. */
+  /** The curve shares the engine's buffer: copy `powers` to keep it. Unmeasured powers are 0. */
   getCurve(kind: LiveCurveKind): Curve {
     const source = this.bands ?? this.trace;
     return { grid: source.grid, powers: source.getPowers(kind), offsetDb: this.offsetDb };
