@@ -1,12 +1,13 @@
 import { parseArgs } from 'node:util';
 
+import { completeTask } from '../src/dsp/slicedTask';
 import { formatEqualizerText } from '../src/formats/equalizerText';
 import { parseMeasurementFile } from '../src/formats/responseFile';
 import { computeAdvice, predictLevels } from '../src/tuning/advice/advice';
 import { DEFAULT_LIMITS, FILTER_COUNT_RANGE } from '../src/tuning/advice/equalizer';
 import { shiftLevels, TUNING_RANGE_HZ } from '../src/tuning/bandLevels';
 import { computeDeviation } from '../src/tuning/comparison';
-import { completeTask, parseNumberOption, readCurveOption, runCommand } from './commandLine';
+import { parseNumberOption, readCurveOption, runCommand } from './commandLine';
 
 const USAGE = 'usage: advise FILE --from HZ --to HZ --filters N';
 

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import type { Range } from '../src/dsp/range';
-import type { SlicedTask } from '../src/dsp/slicedTask';
+import { completeTask, type SlicedTask } from '../src/dsp/slicedTask';
 import { assertFileSize } from '../src/formats/curveFile';
 import { FileFormatError } from '../src/formats/fileProblem';
 import { describeFileProblem } from '../src/i18n/calibration/describeFileProblem';
@@ -40,13 +40,6 @@ export function parseNumberOption(option: string, text: string, { min, max }: Ra
   if (value === null || value < min || value > max)
     throw new Error(`--${option} must be a number from ${min} to ${max}; got "${text}"`);
   return value;
-}
-
-/** Runs all slices of `task` without a pause. */
-export function completeTask<Result>(task: SlicedTask<Result>): Result {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
 }
 
 /** Checks the size of `path`, then parses it. A refusal's message starts with `refusalTitle`. */

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createCalibrationText, FREQUENCIES_HZ } from '../../test/support/calibrationFiles';
-import { completeTask } from '../../tools/commandLine';
+import { completeTask } from '../dsp/slicedTask';
 import { interpolateDb } from '../measurement/responsePoints';
 import { parseCalibrationFile } from './calibrationFile';
 import { FileFormatError } from './fileProblem';

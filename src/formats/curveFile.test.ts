@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { completeTask } from '../../tools/commandLine';
+import { completeTask } from '../dsp/slicedTask';
 import { parseCurveFile } from './curveFile';
 import { FileFormatError } from './fileProblem';
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createPinkNoise } from '../../test/support/signals';
 import { createRunningStores } from '../../test/support/stores';
-import { completeTask } from '../../tools/commandLine';
+import { completeTask } from '../dsp/slicedTask';
 import { interpolateDb } from '../measurement/responsePoints';
 import { listReliablePoints, TUNING_RANGE_HZ } from '../tuning/bandLevels';
 import { computeDeviation } from '../tuning/comparison';

@@ -2,14 +2,15 @@ import { expect, test } from 'vitest';
 import { WaveFile } from 'wavefile';
 
 import { createSine } from '../../test/support/signals';
-import { getPeak, runToCompletion } from '../../test/support/waveforms';
+import { getPeak } from '../../test/support/waveforms';
+import { completeTask } from '../dsp/slicedTask';
 import { createWavChunks, encodeStereoPcm } from './wav';
 
 test.each([0.1, 3])(
   'a period of %d s repeats across chunks within half a quantization step',
   (seconds) => {
     const period = createSine({ hz: 440, levelDbfs: 0, seconds });
-    const periodPcm = runToCompletion(encodeStereoPcm(period, { left: 1, right: -1 }));
+    const periodPcm = completeTask(encodeStereoPcm(period, { left: 1, right: -1 }));
     const chunks = createWavChunks({
       periodPcm,
       periodCount: 6 / seconds,

@@ -1,12 +1,6 @@
 // Measurements of generated signals. They share no code with the app's engine.
 import Fft from 'fft.js';
 
-export function runToCompletion(task) {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
-}
-
 export function getPeak(samples) {
   return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 }

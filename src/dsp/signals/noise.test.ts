@@ -6,12 +6,12 @@ import {
   getPeak,
   getPowerShareDb,
   getRmsLevelDbfs,
-  runToCompletion,
 } from '../../../test/support/waveforms';
+import { completeTask } from '../slicedTask';
 import { buildNoise } from './noise';
 
 function createNoise(color, min = 10, max = 24000) {
-  return runToCompletion(
+  return completeTask(
     buildNoise({ color, bandHz: { min, max }, periodSamples: 65536, sampleRateHz: 48000 }),
   );
 }

@@ -1,15 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
-import {
-  estimateFrequencyHz,
-  getRmsLevelDbfs,
-  runToCompletion,
-} from '../../../test/support/waveforms';
+import { estimateFrequencyHz, getRmsLevelDbfs } from '../../../test/support/waveforms';
+import { completeTask } from '../slicedTask';
 import { buildSine } from './sine';
 
 // 16000.01 Hz is just beside a third of the sample rate, which needs the longest loop.
 describe.each([20, 41.203, 997, 1000, 16000.01, 20000])('a sine of %d Hz', (hz) => {
-  const samples = runToCompletion(buildSine(hz, 48000));
+  const samples = completeTask(buildSine(hz, 48000));
 
   test('is within 0.01 Hz of its frequency', () => {
     expect(estimateFrequencyHz(samples)).toBeWithin(hz, 0.01);

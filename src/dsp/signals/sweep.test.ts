@@ -4,8 +4,8 @@ import {
   estimateFrequencyHz,
   getPowerShareDb,
   getRmsLevelDbfs,
-  runToCompletion,
 } from '../../../test/support/waveforms';
+import { completeTask } from '../slicedTask';
 import { buildSweep } from './sweep';
 
 const FADE_SECONDS = 0.1;
@@ -17,7 +17,7 @@ const DEFAULT_OPTIONS = {
 };
 
 function createSweep(options) {
-  return runToCompletion(buildSweep({ ...DEFAULT_OPTIONS, ...options }));
+  return completeTask(buildSweep({ ...DEFAULT_OPTIONS, ...options }));
 }
 
 /** The samples between two times, which count from the end of the fade-in. */

@@ -7,9 +7,9 @@ import {
   createRandomPinkNoise,
 } from '../../../test/support/resonanceSignals';
 import { concatenateSignals, createSilence, mixSignals } from '../../../test/support/signals';
-import { runToCompletion } from '../../../test/support/waveforms';
 import { buildNoise } from '../../dsp/signals/noise';
 import { buildSweep } from '../../dsp/signals/sweep';
+import { completeTask } from '../../dsp/slicedTask';
 
 function repeatSignal(period, minSampleCount) {
   return concatenateSignals(...Array(Math.ceil(minSampleCount / period.length)).fill(period));
@@ -38,7 +38,7 @@ test.each([
 ])(
   "the generator's %s noise from %d to %d Hz lists nothing at %d Hz",
   (color, min, max, sampleRateHz, periodSamples) => {
-    const period = runToCompletion(
+    const period = completeTask(
       buildNoise({ color, bandHz: { min, max }, sampleRateHz, periodSamples }),
     );
     expect(findResonancesHz(repeatSignal(period, 12 * sampleRateHz), sampleRateHz)).toEqual([]);
@@ -59,7 +59,7 @@ test.each([
   ['lin', 10, 48000],
   ['lin', 60, 44100],
 ])('a repeating %s sweep of %d s lists nothing at %d Hz', (law, seconds, sampleRateHz) => {
-  const sweep = runToCompletion(
+  const sweep = completeTask(
     buildSweep({ bandHz: { min: 20, max: 20000 }, law, seconds, sampleRateHz }),
   );
   const samples = repeatSignal(sweep, (seconds + 10) * sampleRateHz);

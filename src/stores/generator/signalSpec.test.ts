@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 
 import { runEngine, splitIntoBlocks } from '../../../test/support/measure';
 import { concatenateSignals } from '../../../test/support/signals';
-import { getPeak, runToCompletion } from '../../../test/support/waveforms';
+import { getPeak } from '../../../test/support/waveforms';
+import { completeTask } from '../../dsp/slicedTask';
 import { getLevelDb } from '../../measurement/curve';
 import { DEFAULT_GENERATOR_SETTINGS } from './generatorSettings';
 import { buildSignal, getSignalSpec } from './signalSpec';
@@ -14,7 +15,7 @@ function readBandLevelsDb(engine) {
 
 describe.each([44100, 48000, 96000])('the generator’s pink noise at %d Hz', (sampleRateHz) => {
   const spec = getSignalSpec(DEFAULT_GENERATOR_SETTINGS, sampleRateHz);
-  const period = runToCompletion(buildSignal(spec)).map((sample) => 0.1 * sample);
+  const period = completeTask(buildSignal(spec)).map((sample) => 0.1 * sample);
   const settlingSignal = concatenateSignals(period, period, period);
 
   test.each(['oct1', 'oct3', 'oct6'])('holds every bar of %s within ±0.1 dB', (mode) => {

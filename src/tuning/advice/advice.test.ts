@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { getCookbookGainDb } from '../../../test/support/equalizer';
-import { completeTask } from '../../../tools/commandLine';
+import { completeTask } from '../../dsp/slicedTask';
 import { createBands } from '../../measurement/bands/bandGrid';
 import { listReliablePoints, sampleResponse, SIXTHS } from '../bandLevels';
 import { computeMean, computeRmsAboutMean } from '../statistics';
