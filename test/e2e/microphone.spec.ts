@@ -4,9 +4,12 @@ import { expect, setPageVisibility, startAnalysis, test } from './support/app';
 function recordTracks() {
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   window.openedTracks = [];
+  window.maxLiveTrackCount = 0;
   navigator.mediaDevices.getUserMedia = async (constraints) => {
     const stream = await getUserMedia(constraints);
     window.openedTracks.push(...stream.getTracks());
+    const liveTracks = window.openedTracks.filter((track) => track.readyState === 'live');
+    window.maxLiveTrackCount = Math.max(window.maxLiveTrackCount, liveTracks.length);
     return stream;
   };
 }
@@ -26,6 +29,23 @@ test('the microphone is open only while analysis runs', async ({ openApp }) => {
   expect(await listTrackStates(page)).toEqual(['live']);
   await page.getByTestId('start-stop').click();
   await expect.poll(() => listTrackStates(page)).toEqual(['ended']);
+});
+
+test('Start and Stop tapped 100 times open one stream at most and leave none open', async ({
+  openApp,
+}) => {
+  const page = await openApp({ initScript: recordTracks });
+  await page.getByTestId('start-stop').evaluate(async (button) => {
+    for (let tapIndex = 0; tapIndex < 200; tapIndex++) {
+      button.click();
+      // Delays of 0 to 60 ms let Stop arrive in every phase of the start.
+      await new Promise((resolve) => setTimeout(resolve, 10 * (tapIndex % 7)));
+    }
+  });
+  await startAnalysis(page);
+  await page.getByTestId('start-stop').click();
+  await expect.poll(() => listTrackStates(page)).not.toContain('live');
+  expect(await page.evaluate(() => window.maxLiveTrackCount)).toBe(1);
 });
 
 test('hiding the app releases the microphone and shows Paused', async ({ openApp }) => {

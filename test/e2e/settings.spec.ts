@@ -1,7 +1,32 @@
+import { FFT_SIZES } from '../../src/measurement/settings';
 import { concatenateSignals } from '../support/signals';
-import { createMicrophoneTone, expect, readTile, startAnalysis, test } from './support/app';
+import {
+  createMicrophoneTone,
+  expect,
+  readTile,
+  selectChipOption,
+  startAnalysis,
+  test,
+} from './support/app';
 import { MICROPHONE_RATE_HZ } from './support/browser';
 import { selectSetting } from './support/settings';
+
+/** An init script that exposes the audio context of the microphone. */
+function recordCaptureContext() {
+  const { createMediaStreamSource } = AudioContext.prototype;
+  AudioContext.prototype.createMediaStreamSource = function (stream) {
+    window.captureContext = this;
+    return createMediaStreamSource.call(this, stream);
+  };
+}
+
+/** Seconds captured minus seconds analyzed. The Leq time is rounded down to whole seconds. */
+function readLagSeconds(page) {
+  return page.getByText(/^Leq · \d+:\d\d$/).evaluate((label) => {
+    const [minutes, seconds] = label.textContent.match(/\d+/g).map(Number);
+    return window.captureContext.currentTime - 60 * minutes - seconds;
+  });
+}
 
 test('acceptance check 4: FFT size limit', async ({ openApp }) => {
   const page = await openApp();
@@ -66,4 +91,23 @@ test('Settings and About report on the running input', async ({ openApp }) => {
   await expect(page.getByTestId('check-verdict')).toHaveText('Passed');
   await expect(page.getByTestId('check-difference')).toHaveText('+0.00 dB');
   await expect(page.getByTestId('input-sample-rate')).toHaveText('44.1 kHz');
+});
+
+test('every size, mode, window and averaging switches while running, without error or lag', async ({
+  openApp,
+}) => {
+  const page = await openApp({ initScript: recordCaptureContext });
+  await startAnalysis(page);
+  const initialLagSeconds = await readLagSeconds(page);
+
+  for (const mode of ['1/1', '1/6', '1/3', 'FFT']) await selectChipOption(page, 'Resolution', mode);
+  await page.getByTestId('tab-settings').click();
+  for (const fftSize of FFT_SIZES) await selectSetting(page, 'fftSize', fftSize);
+  for (const name of ['Flat-top', 'Blackman', 'Hann']) await selectSetting(page, 'window', name);
+  await page.getByTestId('tab-index').click();
+  for (const averaging of ['Off', 'Exponential', '2', '4', '8', '16'])
+    await selectChipOption(page, 'Averaging', averaging);
+
+  await expect(page.getByTestId('tile-peak')).toHaveText('1000');
+  await expect.poll(() => readLagSeconds(page)).toBeLessThan(initialLagSeconds + 1);
 });
