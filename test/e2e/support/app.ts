@@ -31,8 +31,8 @@ export const test = base.extend({
 
   /**
    * Opens the built app in a new browser and passes the first-launch screen. `microphone` holds the
-   * samples that it hears. Other options go to the browser context.
-   * An uncaught error in the page fails the test.
+   * samples that it hears, and `prepareContext` runs before the first request. Other options go to
+   * the browser context. An uncaught error in the page fails the test.
    */
   async openApp({ server }, provide) {
     const browsers = [];
@@ -42,6 +42,7 @@ export const test = base.extend({
         microphone = createMicrophoneTone(),
         skipOnboarding = true,
         initScript,
+        prepareContext,
         ...contextOptions
       } = {}) => {
         const browser = await launchWithMicrophone(microphone, AUDIO_ARGS);
@@ -56,6 +57,7 @@ export const test = base.extend({
           ...contextOptions,
         });
         if (initScript) await context.addInitScript(initScript);
+        await prepareContext?.(context);
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
         await page.goto('/');

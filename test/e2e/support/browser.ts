@@ -2,7 +2,7 @@ import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 
-import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
+import { chromium, type Browser, type BrowserContext, type LaunchOptions } from '@playwright/test';
 
 import { encodeWav } from '../../support/wav';
 
@@ -23,6 +23,11 @@ function findChromium(): string {
 
 export function launchChromium({ args = [], ...options }: LaunchOptions = {}): Promise<Browser> {
   return chromium.launch({ ...options, executablePath: findChromium(), args });
+}
+
+/** A context with a temporary profile. Other contexts are incognito, where no app is installable. */
+export function launchWithProfile(): Promise<BrowserContext> {
+  return chromium.launchPersistentContext('', { executablePath: findChromium() });
 }
 
 /** A browser whose microphone loops `samples`, which have the rate MICROPHONE_RATE_HZ. */
