@@ -35,7 +35,9 @@ function drawCursor(painter: Painter, frame: PlotFrame, scene: SpectrumScene): v
     return;
   const x = getFrequencyX(frame, reading.frequencyHz);
   drawDashedVerticalLine(painter, area, x, painter.theme.text);
-  drawCursorLabel(painter, area, { x, y: area.y + CURSOR_LABEL_OFFSET }, reading.lines);
+  const y = area.y + CURSOR_LABEL_OFFSET;
+  const labelArea = { ...area, y, height: area.height - CURSOR_LABEL_OFFSET };
+  drawCursorLabel(painter, labelArea, { x, y }, reading.lines);
 }
 
 /** Draws the axes, traces and cursor. Returns the frame, for anything that is drawn on top. */

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const de: typeof en = {
   live: 'Live',
   hold: 'Hold',
+  curves: 'Kurven',
   fit: 'Einpassen',
   difference: '{{difference}} dB zu {{name}}',
   exitFullScreen: 'Vollbild beenden',

@@ -1,6 +1,7 @@
 export const en = {
   live: 'Live',
   hold: 'Hold',
+  curves: 'Curves',
   fit: 'Fit',
   difference: '{{difference}} dB vs {{name}}',
   exitFullScreen: 'Exit full screen',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const fr: typeof en = {
   live: 'Direct',
   hold: 'Crête',
+  curves: 'Courbes',
   fit: 'Ajuster',
   difference: '{{difference}} dB vs {{name}}',
   exitFullScreen: 'Quitter le plein écran',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const ko: typeof en = {
   live: '실시간',
   hold: '홀드',
+  curves: '곡선',
   fit: '맞춤',
   difference: '{{difference}} dB · {{name}} 대비',
   exitFullScreen: '전체 화면 종료',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const pt: typeof en = {
   live: 'Ao vivo',
   hold: 'Reter',
+  curves: 'Curvas',
   fit: 'Ajustar',
   difference: '{{difference}} dB vs {{name}}',
   exitFullScreen: 'Sair da tela cheia',

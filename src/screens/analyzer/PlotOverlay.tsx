@@ -35,8 +35,7 @@ export const PlotOverlay = observer(function PlotOverlay() {
         {plot.canFit && (
           <OverlayButton icon={Scan} label={t('plot.fit')} onPress={() => plot.fitView()} />
         )}
-        <View style={styles.spacer} />
-        <Legend entries={plot.legend} />
+        <Legend plot={plot} />
       </View>
       {isEmpty && (
         <Text color="muted" style={styles.hint}>

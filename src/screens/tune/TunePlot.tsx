@@ -28,8 +28,7 @@ const TunePlotOverlay = observer(function TunePlotOverlay() {
         {plot.isMoved && (
           <OverlayButton icon={Scan} label={t('plot.fit')} onPress={() => plot.resetView()} />
         )}
-        <View style={styles.spacer} />
-        <Legend entries={plot.legend} />
+        <Legend plot={plot} />
       </View>
       {plot.isFullScreen && (
         <OverlayButton
@@ -91,7 +90,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   exitButton: { position: 'absolute', right: 0, bottom: SPACING.sm },
-  spacer: { flexGrow: 1, pointerEvents: 'none' },
   hint: {
     maxWidth: 300,
     padding: SPACING.sm,
