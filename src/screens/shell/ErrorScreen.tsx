@@ -14,7 +14,8 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useLocale();
 
   function returnToAnalyzer(): void {
-    router.dismissTo('/');
+    if (router.canDismiss()) router.dismissTo('/');
+    else router.navigate('/');
     void retry();
   }
 
