@@ -15,6 +15,8 @@ interface ListRowProps extends TouchableProps {
   labelColor?: ColorToken;
   /** Shown at the right. Not a control: the whole row is one. */
   trailing?: ReactNode;
+  /** Shown under the texts. Not a control either. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -24,6 +26,7 @@ export function ListRow({
   iconColor = 'muted',
   labelColor,
   trailing,
+  children,
   style,
   ...props
 }: ListRowProps): ReactNode {
@@ -40,6 +43,7 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {children}
       </View>
       {trailing}
     </Touchable>

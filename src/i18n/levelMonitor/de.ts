@@ -55,6 +55,8 @@ export const de: typeof en = {
     fileName: 'Pegelprotokoll',
     empty: 'Noch keine Protokolle. Im Pegelmonitor Start drücken, um eines zu beginnen.',
     reading: 'Wird gelesen…',
+    running: 'Protokoll läuft',
+    paused: 'Protokoll pausiert',
     active: 'Aktuelles Protokoll',
     measured: '{{duration}} gemessen',
     unreadable: 'Nicht lesbar',

@@ -52,6 +52,8 @@ export const en = {
     fileName: 'Level log',
     empty: 'No logs yet. Press Start in the Level monitor to begin one.',
     reading: 'Reading…',
+    running: 'Logging',
+    paused: 'Log paused',
     active: 'Current log',
     measured: '{{duration}} measured',
     unreadable: 'Cannot be read',

@@ -55,6 +55,8 @@ export const fr: typeof en = {
     fileName: 'Journal de niveau',
     empty: 'Aucun journal. Appuyez sur Démarrer dans Suivi du niveau pour en ouvrir un.',
     reading: 'Lecture…',
+    running: 'Journal en cours',
+    paused: 'Journal en pause',
     active: 'Journal en cours',
     measured: 'Mesuré : {{duration}}',
     unreadable: 'Illisible',

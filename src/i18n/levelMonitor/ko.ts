@@ -54,6 +54,8 @@ export const ko: typeof en = {
     fileName: '레벨 기록',
     empty: '아직 기록이 없습니다. 레벨 모니터에서 시작을 누르세요.',
     reading: '읽는 중…',
+    running: '기록 중',
+    paused: '기록 일시 정지',
     active: '현재 기록',
     measured: '{{duration}} 측정됨',
     unreadable: '읽을 수 없음',

@@ -55,6 +55,8 @@ export const pt: typeof en = {
     fileName: 'Registro de nível',
     empty: 'Ainda não há registros. Toque em Iniciar no Monitor de nível para abrir um.',
     reading: 'Lendo…',
+    running: 'Registrando',
+    paused: 'Registro pausado',
     active: 'Registro atual',
     measured: 'Medido: {{duration}}',
     unreadable: 'Ilegível',

@@ -10,6 +10,7 @@ import { useLocale } from '../../ui/appContext';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { LogStatusBadge } from '../levelMonitor/LogStatusBadge';
 
 const TOOLS = [
   { name: 'calibration', route: '/calibration', icon: MicVocal },
@@ -32,7 +33,9 @@ export function ToolsScreen(): ReactNode {
           detail={t(`tools.${name}.detail`)}
           trailing={<Icon icon={ChevronRight} color="muted" />}
           onPress={() => router.navigate(route)}
-        />
+        >
+          {name === 'levelMonitor' && <LogStatusBadge />}
+        </ListRow>
       ))}
     </Screen>
   );
