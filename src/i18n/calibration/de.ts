@@ -18,7 +18,7 @@ export const de: typeof en = {
     points: '{{pointCount}} Punkte',
   },
   actions: {
-    open: 'Optionen für {{name}}',
+    open: 'Aktionen für {{name}}',
     edit: 'Name und Empfindlichkeit ändern',
     match: 'Mit Kalibrator oder Messgerät abgleichen',
     curveOnly: 'Nur Frequenzgang korrigieren',

@@ -16,7 +16,7 @@ export const en = {
     points: '{{pointCount}} points',
   },
   actions: {
-    open: 'Options for {{name}}',
+    open: 'Actions for {{name}}',
     edit: 'Edit name and sensitivity',
     match: 'Match a calibrator or meter',
     curveOnly: 'Correct the curve only',

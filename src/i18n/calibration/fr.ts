@@ -18,7 +18,7 @@ export const fr: typeof en = {
     points: '{{pointCount}} points',
   },
   actions: {
-    open: 'Options pour {{name}}',
+    open: 'Actions pour {{name}}',
     edit: 'Modifier le nom et la sensibilité',
     match: 'Ajuster sur un calibreur ou un sonomètre',
     curveOnly: 'Corriger seulement la courbe',

@@ -18,7 +18,7 @@ export const ko: typeof en = {
     points: '{{pointCount}}개 포인트',
   },
   actions: {
-    open: '{{name}} 옵션',
+    open: '{{name}} 메뉴',
     edit: '이름과 감도 편집',
     match: '교정기 또는 소음계에 맞추기',
     curveOnly: '곡선만 보정',

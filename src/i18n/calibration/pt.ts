@@ -18,7 +18,7 @@ export const pt: typeof en = {
     points: '{{pointCount}} pontos',
   },
   actions: {
-    open: 'Opções de {{name}}',
+    open: 'Ações para {{name}}',
     edit: 'Editar nome e sensibilidade',
     match: 'Ajustar com calibrador ou decibelímetro',
     curveOnly: 'Corrigir só a curva',

@@ -15,7 +15,7 @@ export const fr: typeof en = {
     sweep: 'Sweep',
   },
   presets: 'Fréquences courantes',
-  sweepLaw: 'Type de balayage',
+  sweepLaw: 'Type de sweep',
   laws: {
     log: 'Logarithmique',
     lin: 'Linéaire',

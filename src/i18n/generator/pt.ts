@@ -15,7 +15,7 @@ export const pt: typeof en = {
     sweep: 'Sweep',
   },
   presets: 'Frequências comuns',
-  sweepLaw: 'Tipo de varredura',
+  sweepLaw: 'Tipo de sweep',
   laws: {
     log: 'Logarítmico',
     lin: 'Linear',

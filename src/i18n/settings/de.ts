@@ -5,7 +5,7 @@ export const de: typeof en = {
   display: 'Anzeige',
   fftSize: {
     title: 'FFT-Größe',
-    binWidth: 'Auflösung {{binWidth}} Hz bei {{sampleRate}} kHz',
+    binWidth: 'Linienabstand {{binWidth}} Hz bei {{sampleRate}} kHz',
     option: '{{binWidth}} Hz je Linie, Fenster {{duration}} ms',
   },
   window: {

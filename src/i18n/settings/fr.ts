@@ -5,7 +5,7 @@ export const fr: typeof en = {
   display: 'Affichage',
   fftSize: {
     title: 'Taille de FFT',
-    binWidth: 'Résolution de {{binWidth}} Hz à {{sampleRate}} kHz',
+    binWidth: 'Raies de {{binWidth}} Hz à {{sampleRate}} kHz',
     option: '{{binWidth}} Hz par raie, fenêtre de {{duration}} ms',
   },
   window: {

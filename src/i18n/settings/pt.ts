@@ -5,7 +5,7 @@ export const pt: typeof en = {
   display: 'Exibição',
   fftSize: {
     title: 'Tamanho da FFT',
-    binWidth: 'Resolução de {{binWidth}} Hz a {{sampleRate}} kHz',
+    binWidth: 'Linhas de {{binWidth}} Hz a {{sampleRate}} kHz',
     option: '{{binWidth}} Hz por linha, janela de {{duration}} ms',
   },
   window: {

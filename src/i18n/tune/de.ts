@@ -8,7 +8,7 @@ export const de: typeof en = {
     advice: 'EQ',
     report: 'Bericht',
   },
-  side: 'Seite',
+  side: 'Kanal',
   sides: {
     left: 'Links',
     right: 'Rechts',
@@ -162,7 +162,7 @@ export const de: typeof en = {
     shapeOnly: 'Die Kurven haben keine gemeinsame Pegelskala. Verglichen wird nur ihr Verlauf.',
   },
   advice: {
-    empty: 'Für den Vorschlag fehlt die Vorher-Messung dieser Seite.',
+    empty: 'Für den Vorschlag fehlt die Vorher-Messung dieses Kanals.',
     equalizer: 'Equalizer',
     kinds: {
       parametric: 'Parametrisch',
@@ -189,7 +189,7 @@ export const de: typeof en = {
     outdated: 'Seit dieser Berechnung hat sich die Messung oder eine Einstellung geändert.',
     uncorrected: 'Ohne Kalibrierdatei enthält der Vorschlag den Frequenzgang des Mikrofons.',
     shapeOnly:
-      'Diese Seite und die Zielkurve haben keine gemeinsame Pegelskala. Der Kanalpegel gleicht nur die Filter aus.',
+      'Dieser Kanal und die Zielkurve haben keine gemeinsame Pegelskala. Der Kanalpegel gleicht nur die Filter aus.',
   },
   report: {
     title: 'Einmessbericht',

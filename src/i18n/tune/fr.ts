@@ -8,7 +8,7 @@ export const fr: typeof en = {
     advice: 'EQ',
     report: 'Rapport',
   },
-  side: 'Côté',
+  side: 'Canal',
   sides: {
     left: 'Gauche',
     right: 'Droite',
@@ -164,7 +164,7 @@ export const fr: typeof en = {
     shapeOnly: 'Ces courbes n’ont pas la même échelle de niveau : seule leur forme est comparée.',
   },
   advice: {
-    empty: 'Il faut d’abord la mesure avant EQ de ce côté.',
+    empty: 'Il faut d’abord la mesure avant EQ de ce canal.',
     equalizer: 'Égaliseur',
     kinds: {
       parametric: 'Paramétrique',
@@ -191,7 +191,7 @@ export const fr: typeof en = {
     outdated: 'La mesure ou un réglage a changé depuis ce calcul.',
     uncorrected: 'Sans fichier d’étalonnage, l’EQ inclut la réponse propre du micro.',
     shapeOnly:
-      'Ce côté et la cible n’ont pas la même échelle de niveau. Le gain du canal ne compense que les filtres.',
+      'Ce canal et la cible n’ont pas la même échelle de niveau. Le gain du canal ne compense que les filtres.',
   },
   report: {
     title: 'Rapport de calage',

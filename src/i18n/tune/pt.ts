@@ -8,7 +8,7 @@ export const pt: typeof en = {
     advice: 'EQ',
     report: 'Relatório',
   },
-  side: 'Lado',
+  side: 'Canal',
   sides: {
     left: 'Esquerdo',
     right: 'Direito',
@@ -161,7 +161,7 @@ export const pt: typeof en = {
     shapeOnly: 'As curvas não têm a mesma escala de nível; só a forma é comparada.',
   },
   advice: {
-    empty: 'Falta a medição deste lado antes do EQ.',
+    empty: 'Falta a medição deste canal antes do EQ.',
     equalizer: 'Equalizador',
     kinds: {
       parametric: 'Paramétrico',
@@ -188,7 +188,7 @@ export const pt: typeof en = {
     outdated: 'A medição ou um ajuste mudou depois deste cálculo.',
     uncorrected: 'Sem arquivo de calibração, o EQ inclui a resposta do próprio microfone.',
     shapeOnly:
-      'Este lado e o alvo não têm a mesma escala de nível. O ganho do canal só compensa os filtros.',
+      'Este canal e o alvo não têm a mesma escala de nível. O ganho do canal só compensa os filtros.',
   },
   report: {
     title: 'Relatório de alinhamento',
