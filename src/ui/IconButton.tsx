@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ColorToken } from '../theme/theme';
+import { RADIUS, type ColorToken } from '../theme/theme';
 import { Icon, type IconType } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -27,4 +27,4 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({ button: { alignItems: 'center' } });
+const styles = StyleSheet.create({ button: { alignItems: 'center', borderRadius: RADIUS.lg } });

@@ -1,11 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/theme';
-import { useLocale } from './appContext';
-import { IconButton } from './IconButton';
-import { navigateBack } from './navigation';
+import { BackHeader } from './BackHeader';
 import { Text } from './Text';
 import { useWindowLayout } from './useLayout';
 
@@ -28,26 +25,21 @@ export function Screen({
   footer,
   children,
 }: ScreenProps): ReactNode {
-  const { t } = useLocale();
   const { isShort } = useWindowLayout();
-  const isCompact = hasBackButton || isShort;
   return (
     <View style={styles.screen}>
-      <View style={[styles.column, styles.header, !isCompact && styles.tallHeader]}>
-        {hasBackButton && (
-          <IconButton
-            icon={ChevronLeft}
-            color="text"
-            label={t('common.back')}
-            onPress={navigateBack}
-            style={styles.back}
-          />
-        )}
-        <Text role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.title}>
-          {title}
-        </Text>
-        {headerTrailing}
-      </View>
+      {hasBackButton ? (
+        <View style={styles.column}>
+          <BackHeader title={title}>{headerTrailing}</BackHeader>
+        </View>
+      ) : (
+        <View style={[styles.column, styles.header, !isShort && styles.tallHeader]}>
+          <Text role="heading" variant={isShort ? 'heading' : 'title'} style={styles.title}>
+            {title}
+          </Text>
+          {headerTrailing}
+        </View>
+      )}
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -62,16 +54,18 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: {
+    minHeight: 48,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
-  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   tallHeader: { minHeight: 68 },
-  back: { marginLeft: -SPACING.md },
-  title: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

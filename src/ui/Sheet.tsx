@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     padding: SPACING.xs,
   },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACING.sm },
   scrollContent: { padding: SPACING.lg, paddingTop: 0 },
   content: { gap: SPACING.md },
   hidden: { display: 'none' },

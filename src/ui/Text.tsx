@@ -27,6 +27,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? COMPACT_FONT_SCALE : 2}
       lineBreakStrategyIOS="hangul-word"
+      aria-level={props.role === 'heading' ? 1 : undefined}
       {...props}
       style={[variants[variant], { fontFamily, color: theme[color] }, style]}
     />

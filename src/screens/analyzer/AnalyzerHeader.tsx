@@ -1,24 +1,50 @@
 import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/theme';
 import { useStores } from '../../ui/appContext';
 import { MeasurementBadges } from '../../ui/readouts/MeasurementBadges';
-import { useWindowLayout } from '../../ui/useLayout';
+import { COMPACT_FONT_SCALE } from '../../ui/Text';
+import { useMeasuredSize, useWindowLayout } from '../../ui/useLayout';
 import { InputButton } from './InputButton';
 import { Readouts } from './Readouts';
-import { SpectrogramLink } from './SpectrogramLink';
+import { MAX_LINK_WIDTH, SpectrogramLink } from './SpectrogramLink';
+
+/** The strip's padding and gaps, and the input button at its narrowest. */
+const RESERVED_WIDTH = 2 * SPACING.md + 2 * SPACING.sm + MIN_TOUCH_SIZE;
+
+/** When the badges need more room, the input's name gives way first, then the link's label. */
+const StatusStrip = observer(function StatusStrip() {
+  const { isFullScreen } = useStores().plot;
+  const { width, fontScale } = useWindowLayout();
+  const [badgesSize, handleBadgesLayout] = useMeasuredSize();
+  const freeWidth = width - RESERVED_WIDTH - (badgesSize?.width ?? 0);
+  const linkWidth = MAX_LINK_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
+  return (
+    <View style={styles.statusStrip}>
+      <InputButton />
+      <View onLayout={handleBadgesLayout}>
+        <MeasurementBadges />
+      </View>
+      {!isFullScreen && <SpectrogramLink isLabelHidden={freeWidth < linkWidth} />}
+    </View>
+  );
+});
 
 /** The status strip and the tiles. */
-export const AnalyzerHeader = observer(function AnalyzerHeader() {
-  const { isFullScreen } = useStores().plot;
-  const { isWide } = useWindowLayout();
-  if (isWide) {
+export function AnalyzerHeader(): ReactNode {
+  const { isExtraWide } = useWindowLayout();
+  if (isExtraWide) {
     return (
       <View style={styles.wideHeader}>
-        <Readouts />
+        <View style={styles.fill}>
+          <Readouts />
+        </View>
         <View style={styles.statusColumn}>
-          <InputButton />
+          <View style={styles.input}>
+            <InputButton />
+          </View>
           <MeasurementBadges />
         </View>
       </View>
@@ -26,24 +52,15 @@ export const AnalyzerHeader = observer(function AnalyzerHeader() {
   }
   return (
     <View style={styles.header}>
-      <View style={styles.statusStrip}>
-        <InputButton />
-        <MeasurementBadges />
-        {!isFullScreen && <SpectrogramLink />}
-      </View>
+      <StatusStrip />
       <Readouts />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  statusStrip: {
-    height: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
+  statusStrip: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wideHeader: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -51,5 +68,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  statusColumn: { maxWidth: 170, alignItems: 'flex-end', marginVertical: -6 },
+  fill: { flex: 1, paddingTop: SPACING.xs },
+  statusColumn: { alignItems: 'flex-end', marginVertical: -6 },
+  input: { maxWidth: 130 },
 });

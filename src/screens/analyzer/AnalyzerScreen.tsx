@@ -18,7 +18,7 @@ export const AnalyzerScreen = observer(function AnalyzerScreen() {
   const { plot } = useStores();
   const { isFullScreen } = plot;
   const { t } = useLocale();
-  const { isWide, isShort } = useWindowLayout();
+  const { isWide, isExtraWide, isShort } = useWindowLayout();
   useFullScreenBackButton(plot);
   return (
     <View style={[styles.fill, isWide && styles.wide]}>
@@ -37,7 +37,7 @@ export const AnalyzerScreen = observer(function AnalyzerScreen() {
             <View style={styles.fill}>
               <ViewChips />
             </View>
-            {isWide && <SpectrogramLink />}
+            {isExtraWide && <SpectrogramLink />}
           </View>
         )}
       </View>

@@ -72,6 +72,6 @@ export const InputButton = observer(function InputButton() {
 });
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1000, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
 });

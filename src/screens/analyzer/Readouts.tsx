@@ -13,10 +13,7 @@ const PORTRAIT_ROWS: Record<Settings['tileSize'], ReadoutSizes[]> = {
     { level: 6.6, peak: 6.6 },
     { max: 3.6, leq: 3.6, note: 3.6 },
   ],
-  l: [
-    { level: 9, max: 4.2 },
-    { peak: 5.5, leq: 3.6, note: 3.6 },
-  ],
+  l: [{ level: 8.5 }, { peak: 8.5 }, { max: 3.7, leq: 3.7, note: 3.7 }],
   xl: [{ level: 11 }, { peak: 11 }, { max: 3.8, leq: 3.8, note: 3.8 }],
 };
 const WIDE_ROWS: Record<Settings['tileSize'], ReadoutSizes[]> = {
@@ -40,7 +37,7 @@ export const Readouts = observer(function Readouts() {
       Object.entries(row).map(([id, percent]) => [id, percent * pointsPerPercent]),
     );
   return (
-    <View style={[styles.rows, isWide && styles.fill]}>
+    <View style={styles.rows}>
       {(isWide ? WIDE_ROWS : PORTRAIT_ROWS)[tileSize].map((row, index) => (
         <ReadoutRow key={index} sizes={convertToPoints(row)} />
       ))}
@@ -48,4 +45,4 @@ export const Readouts = observer(function Readouts() {
   );
 });
 
-const styles = StyleSheet.create({ rows: { gap: SPACING.xs }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ rows: { gap: SPACING.xs } });

@@ -8,24 +8,28 @@ import { Icon } from '../../ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
-export function SpectrogramLink(): ReactNode {
-  const { t } = useLocale();
+/** The link's width in the language with the longest label. */
+export const MAX_LINK_WIDTH = 120;
+
+export function SpectrogramLink({ isLabelHidden = false }: { isLabelHidden?: boolean }): ReactNode {
+  const label = useLocale().t('common.spectrogram');
   return (
-    <Touchable onPress={() => router.navigate('/spectrogram')} style={styles.link}>
-      <Icon icon={Rows3} size={17} />
-      <Text
-        variant="label"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
-      >
-        {t('common.spectrogram')}
-      </Text>
+    <Touchable
+      aria-label={label}
+      onPress={() => router.navigate('/spectrogram')}
+      style={styles.link}
+    >
+      <Icon icon={Rows3} size={isLabelHidden ? 22 : 17} />
+      {!isLabelHidden && (
+        <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5, marginLeft: 'auto' },
-  label: { flexShrink: 1, fontSize: 13 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 5, marginLeft: 'auto' },
+  label: { fontSize: 13 },
 });

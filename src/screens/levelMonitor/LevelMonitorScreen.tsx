@@ -3,18 +3,20 @@ import { useCallback, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/theme';
-import { useStores } from '../../ui/appContext';
+import { useLocale, useStores } from '../../ui/appContext';
+import { BackHeader } from '../../ui/BackHeader';
+import { UnitBadge } from '../../ui/readouts/MeasurementBadges';
 import { MicrophoneBanner } from '../../ui/readouts/MicrophoneBanner';
 import { useWindowLayout } from '../../ui/useLayout';
 import { WhileFocused } from '../../ui/WhileFocused';
 import { HistoryChart } from './HistoryChart';
 import { LimitPanel } from './LimitPanel';
 import { MonitorActions } from './MonitorActions';
-import { MonitorHeader } from './MonitorHeader';
 import { MainLevel, SecondaryLevels } from './RollingLevels';
 
 export function LevelMonitorScreen(): ReactNode {
   const { levelMonitor } = useStores();
+  const { t } = useLocale();
   const { width, height } = useWindowLayout();
   const isLandscape = width > height;
   useFocusEffect(
@@ -27,7 +29,9 @@ export function LevelMonitorScreen(): ReactNode {
     <WhileFocused>
       <View style={[styles.fill, isLandscape && styles.row]}>
         <View style={styles.fill}>
-          <MonitorHeader />
+          <BackHeader title={t('tools.levelMonitor.title')}>
+            <UnitBadge />
+          </BackHeader>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <MicrophoneBanner />
             <View style={[styles.panes, isLandscape && styles.row]}>

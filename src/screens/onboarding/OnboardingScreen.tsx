@@ -78,8 +78,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.xl,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.lg,
   },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
   bars: {

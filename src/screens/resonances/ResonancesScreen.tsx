@@ -26,14 +26,16 @@ function PortraitLayout(): ReactNode {
 }
 
 function WideLayout(): ReactNode {
+  const { isExtraWide } = useWindowLayout();
   return (
     <View style={styles.wideScreen}>
       <View style={styles.wideList}>
         <ResonanceHeader />
+        {!isExtraWide && <LatestResonance />}
         <ResonanceRows />
       </View>
       <View style={styles.fill}>
-        <LatestResonance />
+        {isExtraWide && <LatestResonance />}
         <ResonancePlot />
       </View>
       <ResonanceActions isVertical />

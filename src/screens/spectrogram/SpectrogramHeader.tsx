@@ -29,9 +29,9 @@ export const SpectrogramHeader = observer(function SpectrogramHeader() {
   const { tileSize } = useStores().settings.values;
   const { t } = useLocale();
   const { openSheet } = useSheet();
-  const { isWide } = useWindowLayout();
+  const { isWide, isExtraWide } = useWindowLayout();
   return (
-    <View style={[styles.header, isWide && styles.wideHeader]}>
+    <View style={[styles.header, isExtraWide && styles.wideHeader]}>
       <View style={styles.statusStrip}>
         <MeasurementBadges />
         <OverlayButton
@@ -41,7 +41,7 @@ export const SpectrogramHeader = observer(function SpectrogramHeader() {
           onPress={() => openSheet(<ColorSheet />)}
         />
       </View>
-      <View style={isWide && styles.fill}>
+      <View style={isExtraWide && styles.fill}>
         {(isWide ? WIDE_ROWS : PORTRAIT_ROWS)[tileSize].map((sizes, index) => (
           <ReadoutRow key={index} sizes={sizes} />
         ))}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme/theme';
 import { Tile } from '../../ui/readouts/Tile';
 import { useMeasuredSize } from '../../ui/useLayout';
 
@@ -34,5 +33,5 @@ export function Figures({ figures }: { figures: readonly Figure[] }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: 'row', marginHorizontal: SPACING.xs },
+  row: { minHeight: 48, flexDirection: 'row' },
 });

@@ -1,13 +1,11 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
 import { TUNING_STEPS } from '../../storage/tuningJobFormat';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/theme';
 import { useLocale, useStores, useTheme } from '../../ui/appContext';
+import { BackHeader } from '../../ui/BackHeader';
 import { DeleteSheet } from '../../ui/DeleteSheet';
-import { IconButton } from '../../ui/IconButton';
-import { navigateBack } from '../../ui/navigation';
 import { useSheet } from '../../ui/SheetHost';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -61,23 +59,14 @@ export const TuneHeader = observer(function TuneHeader() {
   );
   return (
     <View style={styles.header}>
-      <View style={styles.titleRow}>
-        <IconButton
-          icon={ChevronLeft}
-          color="text"
-          label={t('common.back')}
-          onPress={navigateBack}
-        />
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {t('tools.tune.title')}
-        </Text>
-        <View style={styles.middle}>{isWide && <StepTabs />}</View>
+      <BackHeader title={t('tools.tune.title')}>
+        {isWide && <StepTabs />}
         <Touchable disabled={measuring.isRunning} onPress={() => openSheet(newJobSheet)}>
           <Text variant="label" color="accent" isBold maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('tune.newJob.action')}
           </Text>
         </Touchable>
-      </View>
+      </BackHeader>
       {!isWide && <StepTabs />}
     </View>
   );
@@ -85,17 +74,8 @@ export const TuneHeader = observer(function TuneHeader() {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
-  titleRow: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.md,
-  },
-  middle: { flex: 1, alignItems: 'center' },
   tabs: {
-    width: '100%',
+    flexGrow: 1,
     maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
     gap: 3,

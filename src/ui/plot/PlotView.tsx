@@ -55,4 +55,4 @@ export function PlotView({
   );
 }
 
-const styles = StyleSheet.create({ plot: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ plot: { flex: 1, overflow: 'hidden', outlineOffset: -2 } });

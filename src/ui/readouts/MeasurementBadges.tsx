@@ -29,17 +29,20 @@ export const UnitBadge = observer(function UnitBadge() {
   );
 });
 
+export const ClipBadge = observer(function ClipBadge() {
+  const { isClipped } = useStores().analysis.readings;
+  const { t } = useLocale();
+  return isClipped ? <Badge tone="alert" label={t('common.clipped')} testID="badge-clip" /> : null;
+});
+
 /** The unit, the weighting and the clip flag of the live readings. */
 export const MeasurementBadges = observer(function MeasurementBadges() {
-  const { analysis, settings } = useStores();
-  const { t } = useLocale();
+  const { settings } = useStores();
   return (
     <View style={styles.row}>
       <UnitBadge />
       <Badge label={settings.values.weighting} testID="badge-weighting" />
-      {analysis.readings.isClipped && (
-        <Badge tone="alert" label={t('common.clipped')} testID="badge-clip" />
-      )}
+      <ClipBadge />
     </View>
   );
 });
