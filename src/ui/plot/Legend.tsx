@@ -5,18 +5,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LegendEntry } from '../../stores/plotStore';
-import { getTraceColor, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/theme';
+import { getTraceColor, RADIUS, SPACING } from '../../theme/theme';
 import { useLocale, useTheme } from '../appContext';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 import { useSheet } from '../SheetHost';
 import { COMPACT_FONT_SCALE, Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useMeasuredSize } from '../useLayout';
-
-/** The narrowest entry whose label can be recognized, and the number of characters that it holds. */
-const MIN_ENTRY_WIDTH = 72;
-const SHORT_LABEL_LENGTH = 7;
+import { useMeasuredSize, useWindowLayout } from '../useLayout';
+import { countFittingLabels, isLongLabel, MIN_LONG_ENTRY_WIDTH } from './legendLayout';
 
 interface LegendProps {
   plot: { legend: readonly LegendEntry[] };
@@ -42,7 +39,7 @@ function EntryButton({ entry }: { entry: LegendEntry }): ReactNode {
       role="checkbox"
       aria-checked={entry.isVisible}
       onPress={entry.toggleVisibility}
-      style={entry.label.length > SHORT_LABEL_LENGTH && styles.shrinkingEntry}
+      style={isLongLabel(entry.label) && styles.longEntry}
     >
       <View style={[styles.pill, { backgroundColor: theme.background }]}>
         <Swatch entry={entry} />
@@ -92,12 +89,12 @@ export const Legend = observer(function Legend({ plot }: LegendProps) {
   const { t } = useLocale();
   const { openSheet } = useSheet();
   const [size, handleLayout] = useMeasuredSize();
-  const width = size?.width ?? 0;
+  const { fontScale } = useWindowLayout();
   const entries = size ? plot.legend : [];
-  const shownCount =
-    entries.length * MIN_ENTRY_WIDTH <= width
-      ? entries.length
-      : Math.max(0, Math.floor((width - MIN_TOUCH_SIZE) / MIN_ENTRY_WIDTH));
+  const shownCount = countFittingLabels(
+    entries.map(({ label }) => label),
+    (size?.width ?? 0) / Math.min(fontScale, COMPACT_FONT_SCALE),
+  );
   const overflowText = `+${entries.length - shownCount}`;
   return (
     <View testID="legend" style={styles.legend} onLayout={handleLayout}>
@@ -122,7 +119,7 @@ export const Legend = observer(function Legend({ plot }: LegendProps) {
 
 const styles = StyleSheet.create({
   legend: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  shrinkingEntry: { flexShrink: 1, minWidth: MIN_ENTRY_WIDTH, maxWidth: 180 },
+  longEntry: { flexShrink: 1, minWidth: MIN_LONG_ENTRY_WIDTH },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
