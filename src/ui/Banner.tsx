@@ -7,6 +7,7 @@ import { RADIUS, SPACING } from '../theme/theme';
 import { useTheme } from './appContext';
 import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { fill: 'raised', color: 'accent', icon: Info },
@@ -37,6 +38,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const theme = useTheme();
   const look = TONES[tone];
+  useAnnouncement(title ? `${title}. ${message}` : message);
   return (
     <View
       role={tone === 'info' ? 'status' : 'alert'}

@@ -1,8 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/theme';
@@ -15,12 +14,6 @@ export const NoticeToast = observer(function NoticeToast() {
   const locale = useLocale();
   const insets = useSafeAreaInsets();
   const notice = notices.current;
-  useEffect(() => {
-    // iOS has no live regions.
-    if (notice && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(notice.getText(locale));
-    }
-  }, [notice, locale]);
   if (!notice) return null;
   const isFailure = notice.kind === 'failure';
   const closeButton = (
@@ -32,8 +25,12 @@ export const NoticeToast = observer(function NoticeToast() {
     />
   );
   return (
-    // A confirmation lets taps through to the controls under it.
-    <View style={[styles.toast, { top: insets.top, pointerEvents: isFailure ? 'auto' : 'none' }]}>
+    <View
+      style={[
+        styles.toast,
+        isFailure ? [styles.failure, { top: insets.top }] : styles.confirmation,
+      ]}
+    >
       <Banner
         tone={isFailure ? 'warning' : 'info'}
         icon={isFailure ? undefined : Check}
@@ -48,9 +45,11 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     alignSelf: 'center',
-    width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     padding: SPACING.sm,
   },
+  failure: { width: '100%' },
+  // Clear of the header, the tiles and the controls under a plot. Taps pass through it.
+  confirmation: { bottom: '36%', width: 300, pointerEvents: 'none' },
   close: { margin: -SPACING.md },
 });

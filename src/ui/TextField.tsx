@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONT_FAMILY, RADIUS, SPACING } from '../theme/theme';
 import { useTheme } from './appContext';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -14,6 +15,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, error, trailing, ...props }: TextFieldProps): ReactNode {
   const theme = useTheme();
+  useAnnouncement(error);
   const colors = {
     color: theme.text,
     backgroundColor: theme.background,
@@ -37,7 +39,7 @@ export function TextField({ label, error, trailing, ...props }: TextFieldProps):
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" variant="label" color="warning">
+        <Text role="alert" aria-live="polite" variant="label" color="warning">
           {error}
         </Text>
       ) : null}

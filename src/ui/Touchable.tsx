@@ -1,5 +1,6 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -34,7 +35,8 @@ export function Touchable({
     <Pressable
       {...props}
       {...keyboardProps}
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,

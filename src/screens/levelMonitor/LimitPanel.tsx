@@ -12,6 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useSheet } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useWindowLayout } from '../../ui/useLayout';
 import { LimitSheet } from './LimitSheet';
 import { LIMIT_STYLES } from './limitStyles';
@@ -33,11 +34,13 @@ function Headroom({ status, limitText, isClipped }: HeadroomProps): ReactNode {
   const isOver = status.state === 'over';
   const boundSign = isOver ? '≥' : '≤';
   const fontSize = HEADROOM_FONT_SHARE * Math.min(width, height);
+  const stateText = t(`levelMonitor.state.${status.state}`);
+  useAnnouncement(stateText);
   return (
     <View accessible style={[styles.panel, { backgroundColor: theme[fill] }]}>
       <View style={[styles.row, styles.spread]}>
         <Text variant="heading" color={content} aria-live="polite" testID="monitor-state">
-          {t(`levelMonitor.state.${status.state}`)}
+          {stateText}
         </Text>
         <Text variant="label" color={content}>
           {limitText}

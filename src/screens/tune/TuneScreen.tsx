@@ -6,6 +6,7 @@ import type { TuningStep } from '../../storage/tuningJobFormat';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/theme';
 import { useLocale, useStores } from '../../ui/appContext';
 import { ImportStatus } from '../../ui/ImportStatus';
+import { useFullScreenBackButton } from '../../ui/plot/useFullScreenBackButton';
 import { UnreadableBanner } from '../../ui/UnreadableBanner';
 import { useWindowLayout } from '../../ui/useLayout';
 import { AdviceActions, AdviceStep } from './AdviceStep';
@@ -76,6 +77,7 @@ export const TuneScreen = observer(function TuneScreen() {
     if (isLoaded) noise.restoreSettings();
     return () => measuring.cancelRun();
   }, [measuring, noise, isLoaded]);
+  useFullScreenBackButton(plot);
   if (!isLoaded) return null;
 
   const panelName = measuring.isRunning ? 'run' : job.values.step;
