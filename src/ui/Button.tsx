@@ -7,6 +7,8 @@ import { Icon, type IconType } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Keeps a footer of buttons from crowding out the content that scrolls above it. */
+const MAX_FONT_SCALE = 1.5;
 const COLORS = {
   primary: { fill: 'accent', content: 'onAccent' },
   secondary: { fill: 'raised', content: 'text' },
@@ -31,7 +33,7 @@ export function Button({
   return (
     <Touchable {...props} style={[styles.button, { backgroundColor: theme[fill] }, style]}>
       <Icon icon={icon} color={content} size={20} />
-      <Text color={content} isBold style={styles.label}>
+      <Text color={content} isBold maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -9,13 +9,19 @@ import { useLocale, useStores } from './appContext';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 
-export const NoticeToast = observer(function NoticeToast() {
+/** Only a failure is shown over a sheet. */
+export const NoticeToast = observer(function NoticeToast({
+  isOverSheet = false,
+}: {
+  isOverSheet?: boolean;
+}) {
   const { notices } = useStores();
   const locale = useLocale();
   const insets = useSafeAreaInsets();
   const notice = notices.current;
   if (!notice) return null;
   const isFailure = notice.kind === 'failure';
+  if (isOverSheet && !isFailure) return null;
   const closeButton = (
     <IconButton
       icon={X}

@@ -49,7 +49,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       {sheet ? (
         <SheetLayer titleId={SHEET_TITLE_ID} onRequestClose={() => dismissHandler.current?.()}>
           <Fragment key={key}>{sheet}</Fragment>
-          <NoticeToast />
+          <NoticeToast isOverSheet />
         </SheetLayer>
       ) : (
         <NoticeToast />

@@ -4,7 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { FONT_FAMILY, type ColorToken } from '../theme/theme';
 import { useTheme } from './appContext';
 
-/** Limit of the system's text scale in bars and chips, which cannot grow or scroll. */
+/** Limit of the system's text scale in headers, bars and chips, which cannot grow or scroll. */
 export const COMPACT_FONT_SCALE = 1.2;
 
 interface TextProps extends NativeTextProps {
@@ -21,11 +21,11 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const theme = useTheme();
-  const isSemibold = isBold || variant === 'title' || variant === 'heading';
-  const fontFamily = isSemibold ? FONT_FAMILY.semibold : FONT_FAMILY.regular;
+  const isHeading = variant === 'title' || variant === 'heading';
+  const fontFamily = isBold || isHeading ? FONT_FAMILY.semibold : FONT_FAMILY.regular;
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? COMPACT_FONT_SCALE : 2}
+      maxFontSizeMultiplier={isHeading ? COMPACT_FONT_SCALE : 2}
       lineBreakStrategyIOS="hangul-word"
       aria-level={props.role === 'heading' ? 1 : undefined}
       {...props}

@@ -8,7 +8,7 @@ import { useLocale, useStores } from '../../ui/appContext';
 import { Badge } from '../../ui/Badge';
 import { Legend } from '../../ui/plot/Legend';
 import { OverlayButton } from '../../ui/plot/OverlayButton';
-import { Text } from '../../ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 
 const LostSamplesBadge = observer(function LostSamplesBadge() {
   const { lostSampleCount } = useStores().analysis.readings;
@@ -38,7 +38,7 @@ export const PlotOverlay = observer(function PlotOverlay() {
         <Legend plot={plot} />
       </View>
       {isEmpty && (
-        <Text color="muted" style={styles.hint}>
+        <Text color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.hint}>
           {t('plot.beforeStart')}
         </Text>
       )}

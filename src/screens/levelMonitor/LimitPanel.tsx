@@ -39,7 +39,13 @@ function Headroom({ status, limitText, isClipped }: HeadroomProps): ReactNode {
   return (
     <View accessible style={[styles.panel, { backgroundColor: theme[fill] }]}>
       <View style={[styles.row, styles.spread]}>
-        <Text variant="heading" color={content} aria-live="polite" testID="monitor-state">
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={2}
+          color={content}
+          aria-live="polite"
+          testID="monitor-state"
+        >
           {stateText}
         </Text>
         <Text variant="label" color={content}>

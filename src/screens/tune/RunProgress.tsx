@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QUIET_SECONDS, type TimedPhase } from '../../measurement/timedAverage';
@@ -8,6 +9,7 @@ import { SPACING } from '../../theme/theme';
 import { useLocale, useStores } from '../../ui/appContext';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CompactButton, MainButton } from './FooterButtons';
 
 const INSTRUCTIONS = {
@@ -18,6 +20,15 @@ const INSTRUCTIONS = {
   averaging: 'averaging',
   finished: 'averaging',
 } as const satisfies Record<TimedPhase, string>;
+
+function PhaseTitle({ title }: { title: string }): ReactNode {
+  useAnnouncement(title);
+  return (
+    <Text variant="heading" role="status" aria-live="polite" testID="tune-phase">
+      {title}
+    </Text>
+  );
+}
 
 export const RunProgress = observer(function RunProgress() {
   const { job, measuring } = useStores().tune;
@@ -37,9 +48,7 @@ export const RunProgress = observer(function RunProgress() {
           <Text variant="label" color="muted">
             {t(`tune.slots.${side}.${stage}`)}
           </Text>
-          <Text variant="heading" role="status" aria-live="polite" testID="tune-phase">
-            {title}
-          </Text>
+          <PhaseTitle title={title} />
         </View>
         <Text variant="title" style={styles.time}>
           {formatDuration(totalSeconds ? Math.ceil(totalSeconds - elapsedSeconds) : elapsedSeconds)}

@@ -7,7 +7,7 @@ import type { Range } from '../../dsp/range';
 import { RADIUS, SPACING } from '../../theme/theme';
 import { useLocale, useTheme } from '../../ui/appContext';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 
 interface StepperProps {
   label: string;
@@ -42,7 +42,7 @@ export function Stepper({
         onPress={() => onChange(value - step)}
         style={buttonStyle}
       />
-      <Text aria-live="polite" style={styles.value}>
+      <Text aria-live="polite" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.value}>
         {valueText}
       </Text>
       <IconButton
