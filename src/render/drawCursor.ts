@@ -19,7 +19,7 @@ export function drawDashedVerticalLine(
   }
 }
 
-/** Draws as many `lines` as fit into `area`, in a box that hangs beside `anchor`. */
+/** Draws as many `lines` as fit into `area`, in a box next to `anchor`. */
 export function drawCursorLabel(
   painter: Painter,
   area: Rect,
@@ -36,7 +36,7 @@ export function drawCursorLabel(
     return { style, text: painter.truncateText(line.text, area.width - 2 * SPACING.sm, style) };
   });
   const textWidth = Math.max(...rows.map(({ text, style }) => painter.measureText(text, style)));
-  // Whole steps keep the box still while its digits change.
+  // Rounding to steps keeps the box's width constant while its digits change.
   const width = Math.min(area.width, Math.ceil(textWidth / SPACING.lg + 1) * SPACING.lg);
   const height = rows.length * LINE_HEIGHT + SPACING.sm;
   const isOnLeftHalf = anchor.x < area.x + area.width / 2;

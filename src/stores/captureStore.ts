@@ -104,7 +104,7 @@ export class CaptureStore {
   /** Await it before creating a video player, which takes over the audio session on iOS. */
   async releaseAudio(): Promise<void> {
     const { microphone, generator } = this.dependencies;
-    // Stopping a paused microphone or a suspended generator would take away Resume.
+    // Stopping a paused microphone or a suspended generator would disable Resume.
     await Promise.allSettled([
       microphone.status !== 'paused' && microphone.stop(),
       generator.isActive && generator.stop(),

@@ -163,8 +163,8 @@ export class ExportStore {
     const { hasContent, visibleLegend } = views[viewName];
     if (!hasContent) return this.liveProblem ?? 'allHidden';
     const hasReference = visibleLegend.some(({ style }) => style === 'line');
-    const hasHeardSound = analysis.readings.maxDb !== null;
-    return hasReference || hasHeardSound ? null : this.liveProblem;
+    const hasMeasuredSignal = analysis.readings.maxDb !== null;
+    return hasReference || hasMeasuredSignal ? null : this.liveProblem;
   }
 
   private refuseExport(problem: ExportProblem): false {

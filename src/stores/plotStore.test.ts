@@ -18,7 +18,7 @@ test.each([
   expect(plot.viewport.levelAxis).toMatchObject({ min: expectedMinDb, max: -40 });
 });
 
-test('the level axis stays put when the signal leaves it, and Fit is offered', async () => {
+test('the level axis is unchanged when the signal leaves it, and Fit is offered', async () => {
   const { plot, platform } = await createRunningStores(quietTone);
   expect(plot.canFit).toBe(false);
   platform.audio.pushSamples(loudTone);

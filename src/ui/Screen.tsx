@@ -12,7 +12,7 @@ interface ScreenProps {
   hasBackButton?: boolean;
   /** Shown at the right of the title. */
   headerTrailing?: ReactNode;
-  /** Stays under the scrolling content: the place for the main action. */
+  /** Fixed below the scrolling content. It holds the main action. */
   footer?: ReactNode;
   children: ReactNode;
 }

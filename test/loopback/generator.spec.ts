@@ -13,7 +13,7 @@ const test = base.extend({
     await pulseAudio.stop();
   },
 
-  /** The Analyzer, running, in a browser whose microphone hears its output. */
+  /** The Analyzer, running, in a browser whose output is looped back to its input. */
   async page({ server, pulseAudio }, provide) {
     const browser = await launchChromium({
       env: pulseAudio.env,

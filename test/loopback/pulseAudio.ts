@@ -8,7 +8,7 @@ import { arrayBuffer } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 
 /**
- * Starts a private PulseAudio server whose only microphone hears the left channel of its only
+ * Starts a private PulseAudio server whose only input receives the left channel of its only
  * output. `env` connects a client to it.
  */
 export async function startPulseAudio() {

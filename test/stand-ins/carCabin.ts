@@ -89,7 +89,7 @@ function createSpeakerFilter(response: SpeakerResponse, sampleRateHz: number): S
   return (input) => filters.reduce((sample, applyFilter) => applyFilter(sample), gain * input);
 }
 
-/** The result turns one stereo frame into the sample that a microphone at the driver's seat hears. */
+/** The result turns one stereo frame into the sample of a microphone at the driver's seat. */
 export function createCarCabin(sampleRateHz: number): (left: number, right: number) => number {
   const filterLeft = createSpeakerFilter(LEFT_RESPONSE, sampleRateHz);
   const filterRight = createSpeakerFilter(RIGHT_RESPONSE, sampleRateHz);

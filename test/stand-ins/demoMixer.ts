@@ -33,7 +33,7 @@ class RampedGain {
   }
 }
 
-/** What the demo input hears: quiet music or, during playback, the generator in a car cabin. */
+/** The demo input's signal: quiet music or, during playback, the generator in a car cabin. */
 export class DemoMixer {
   private readonly filterCabin = createCarCabin(DEMO_SAMPLE_RATE_HZ);
   private readonly getRandom = createRandom(1);

@@ -14,7 +14,7 @@ export async function createTuningStores(platformOverrides = {}) {
   return stores;
 }
 
-/** Starts a measurement and passes its quiet phase, in which the microphone hears `background`. */
+/** Starts a measurement and passes its quiet phase, in which the input is `background`. */
 export async function passQuietPhase(
   { tune, platform, generator },
   background = createSilence(3.6),

@@ -115,7 +115,7 @@ export class Meter {
   private commitPendingIntervals(): void {
     const { correction, fixedSpectrum, history } = this;
     if (correction && !this.isGainKnown && !this.detector.queue.isEmpty) {
-      // The first frame is still incomplete, so the latest window takes its place.
+      // The first frame is still incomplete, so the latest window is used instead.
       fixedSpectrum.transformWindow(history.endIndex, fixedSpectrum.powers);
       correction.updateGains(fixedSpectrum.powers);
     }

@@ -148,7 +148,7 @@ export class ResonanceList {
     };
   }
 
-  /** A resonance that other sound masks is not detected, but sounds on while its power lasts. */
+  /** A resonance that other sound masks is not detected, but stays active while its power lasts. */
   private updateSoundingEntries({ timeSeconds, epochMs, getRecentPower }: ListUpdate): void {
     const soundingEntries = this.entries.filter(({ resonance }) => resonance.isSounding);
     const frequenciesHz = soundingEntries.map(({ resonance }) => resonance.frequencyHz);

@@ -18,7 +18,7 @@ export function subscribeToAudioEvents(
 }
 
 /**
- * Uses the module's own events, so the stores hear `background` exactly when native code ends the
+ * Uses the module's own events, so the stores get `background` exactly when native code ends the
  * streams. React Native's AppState also reports it for Android's permission dialog and share sheet.
  */
 export function subscribeToAppState(

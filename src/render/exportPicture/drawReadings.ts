@@ -21,7 +21,7 @@ export function getReadingsHeight(rows: readonly ReadingsRow[]): number {
   return rows.reduce((sum, { fontSize }) => sum + LABEL_HEIGHT + fontSize + ROW_GAP, 0);
 }
 
-/** Right-aligned, so that the unit and the decimal separator stay put when the value gains a digit. */
+/** Right-aligned, so that the unit and the decimal separator are fixed when the value gains a digit. */
 function drawTile(painter: Painter, readout: Readout, topRight: Point, fontSize: number): void {
   const { x, y } = topRight;
   const labelStyle = { size: LABEL_SIZE, color: painter.theme.muted };

@@ -17,7 +17,7 @@ interface DraftSheetProps {
   firstStep: DraftStep;
 }
 
-/** Leads from a draft to a saved calibration. */
+/** The steps that turn a draft into a saved calibration. */
 export const DraftSheet = observer(function DraftSheet({ draft, firstStep }: DraftSheetProps) {
   const { calibrations } = useStores();
   const { t } = useLocale();

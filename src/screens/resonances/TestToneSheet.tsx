@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { formatLevel } from '../generator/signalLabels';
 import { formatPitch } from './resonanceTexts';
 
-/** The tone plays on after the sheet is closed, so that the user can watch the spectrum. */
+/** The tone continues after the sheet is closed, so that the user can watch the spectrum. */
 export const TestToneSheet = observer(function TestToneSheet({ tone }: { tone: TestTone }) {
   const locale = useLocale();
   const { t } = locale;

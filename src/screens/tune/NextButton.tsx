@@ -5,7 +5,7 @@ import { findNextPosition } from '../../stores/tune/nextPosition';
 import { useLocale, useStores } from '../../ui/appContext';
 import { MainButton } from './FooterButtons';
 
-/** Names the next thing to do in the job, and goes there. */
+/** Navigates to the job's next step, and is labelled with it. */
 export const NextButton = observer(function NextButton() {
   const { job } = useStores().tune;
   const { t } = useLocale();

@@ -97,7 +97,7 @@ export class ClipRecording {
     }
   }
 
-  /** Draws after the blocks that arrived together, and outside the time that the engine is charged. */
+  /** Draws after the blocks that arrived together, and outside the engine's load measurement. */
   private async writeDeferredFrame(): Promise<void> {
     this.isFrameInFlight = true;
     await Promise.resolve();

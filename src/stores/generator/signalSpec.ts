@@ -40,7 +40,7 @@ export function getSignalSpec(settings: GeneratorSettings, captureRateHz: number
   const bandHz = applyCuts(NOISE_BAND_HZ, settings);
   const hasOctaveBelowNyquist = 2 * bandHz.min <= captureRateHz / 2;
   const sampleRateHz = hasOctaveBelowNyquist ? captureRateHz : standardRateHz;
-  // The default averaging spans exactly one period, so that the bars hold still.
+  // The default averaging spans exactly one period, so that the band levels are constant.
   const periodSamples =
     Number(DEFAULT_ENGINE_SETTINGS.averaging) * getBandFrameSamples(sampleRateHz);
   return { kind: 'noise', bandHz, color: waveform, periodSamples, sampleRateHz };

@@ -1,7 +1,7 @@
 /** Covers the output's latency, the room's decay and the analysis window. */
 const TAIL_SECONDS = 2;
 
-/** The generator's sines that the microphone may still hear. Its clock is the analyzed audio. */
+/** The generator's sines that may still be in the input. Its clock is the analyzed audio. */
 export class OwnToneLog {
   private readonly remainingSecondsByHz = new Map<number, number>();
 

@@ -31,7 +31,7 @@ function shiftRange({ min, max }: Range, shift: number): Range {
 
 /**
  * The levels that the color map spans. An automatic range is fitted after Start, when the weighting
- * or the calibration changes, and when the peak exceeds it. Otherwise it holds still.
+ * or the calibration changes, and when the peak exceeds it. Otherwise it is constant.
  */
 export class ColorRangeStore {
   /** Whole decibels in the displayed unit. */

@@ -30,8 +30,8 @@ export const test = base.extend({
   },
 
   /**
-   * Opens the built app in a new browser and passes the first-launch screen. `microphone` holds the
-   * samples that it hears, and `prepareContext` runs before the first request. Other options go to
+   * Opens the built app in a new browser and passes the first-launch screen. `microphone` holds
+   * its input samples, and `prepareContext` runs before the first request. Other options go to
    * the browser context. An uncaught error in the page fails the test.
    */
   async openApp({ server }, provide) {
