@@ -8,7 +8,7 @@ import { useLocale, useStores } from '../../ui/appContext';
 import { Badge } from '../../ui/Badge';
 import { Legend } from '../../ui/plot/Legend';
 import { OverlayButton } from '../../ui/plot/OverlayButton';
-import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+import { PlotHint } from '../../ui/plot/PlotHint';
 
 const LostSamplesBadge = observer(function LostSamplesBadge() {
   const { lostSampleCount } = useStores().analysis.readings;
@@ -37,11 +37,7 @@ export const PlotOverlay = observer(function PlotOverlay() {
         )}
         <Legend plot={plot} />
       </View>
-      {isEmpty && (
-        <Text color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.hint}>
-          {t('plot.beforeStart')}
-        </Text>
-      )}
+      {isEmpty && <PlotHint message={t('plot.beforeStart')} />}
       <View style={styles.row}>
         <LostSamplesBadge />
         <View style={styles.spacer} />
@@ -69,5 +65,4 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   spacer: { flexGrow: 1, pointerEvents: 'none' },
-  hint: { textAlign: 'center', pointerEvents: 'none' },
 });

@@ -60,7 +60,11 @@ export const TuneHeader = observer(function TuneHeader() {
   return (
     <View style={styles.header}>
       <BackHeader title={t('tools.tune.title')}>
-        {isWide && <StepTabs />}
+        {isWide && (
+          <View style={styles.middle}>
+            <StepTabs />
+          </View>
+        )}
         <Touchable disabled={measuring.isRunning} onPress={() => openSheet(newJobSheet)}>
           <Text variant="label" color="accent" isBold maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('tune.newJob.action')}
@@ -74,6 +78,7 @@ export const TuneHeader = observer(function TuneHeader() {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
+  middle: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
   tabs: {
     flexGrow: 1,
     maxWidth: MAX_CONTENT_WIDTH,

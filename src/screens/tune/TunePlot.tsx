@@ -5,19 +5,18 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { describeSpectrum } from '../../render/describeSpectrum';
-import { RADIUS, SPACING } from '../../theme/theme';
-import { useLocale, useStores, useTheme } from '../../ui/appContext';
+import { SPACING } from '../../theme/theme';
+import { useLocale, useStores } from '../../ui/appContext';
 import { Legend } from '../../ui/plot/Legend';
 import { OverlayButton } from '../../ui/plot/OverlayButton';
 import type { PlotHandlers } from '../../ui/plot/plotHandlers';
+import { PlotHint } from '../../ui/plot/PlotHint';
 import { PlotView } from '../../ui/plot/PlotView';
 import { usePlotSummary } from '../../ui/plot/usePlotSummary';
-import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 
 const TunePlotOverlay = observer(function TunePlotOverlay() {
   const { tune, platform } = useStores();
   const { t } = useLocale();
-  const theme = useTheme();
   const { plot, job, measuring } = tune;
   const { step } = job.values;
   const isEmpty =
@@ -39,14 +38,7 @@ const TunePlotOverlay = observer(function TunePlotOverlay() {
         />
       )}
       {isEmpty && step !== 'target' && step !== 'report' && (
-        <Text
-          variant="label"
-          color="muted"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={[styles.hint, { backgroundColor: theme.background }]}
-        >
-          {t(`tune.${step}.empty`)}
-        </Text>
+        <PlotHint message={t(`tune.${step}.empty`)} />
       )}
     </View>
   );
@@ -90,11 +82,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   exitButton: { position: 'absolute', right: 0, bottom: SPACING.sm },
-  hint: {
-    maxWidth: 300,
-    padding: SPACING.sm,
-    borderRadius: RADIUS.sm,
-    textAlign: 'center',
-    pointerEvents: 'none',
-  },
 });

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EMPTY_VALUE } from '../../i18n/formatters';
 import type { Readout } from '../../render/readouts';
 import type { ColorToken } from '../../theme/theme';
 import { COMPACT_FONT_SCALE, Text } from '../Text';
@@ -66,7 +67,7 @@ export const Tile = memo(function Tile({
       <View style={[styles.row, { height: valueStyle.lineHeight }]}>
         <Text
           isBold
-          color={color}
+          color={value === EMPTY_VALUE ? 'muted' : color}
           numberOfLines={1}
           allowFontScaling={false}
           testID={testID}
