@@ -15,7 +15,10 @@ import { readStoredFixture, storeReferenceFixture } from './support/fixtures';
 
 async function expectNoViolations(page, screenName) {
   // Legacy mode runs in the page itself. The default opens a blank page for each analysis.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(findings, screenName).toEqual([]);
 }
