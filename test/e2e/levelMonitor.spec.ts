@@ -2,11 +2,7 @@ import { splitCsv } from '../support/csv';
 import { createMicrophoneTone, expect, test } from './support/app';
 import { importCalibration } from './support/calibration';
 import { readDownload } from './support/downloads';
-
-async function openLevelMonitor(page) {
-  await page.getByRole('tab', { name: 'Tools' }).click();
-  await page.getByText('Level monitor').click();
-}
+import { openTool } from './support/navigation';
 
 async function setLimit(page, limitText) {
   await page.getByTestId('monitor-limit').click();
@@ -21,7 +17,7 @@ test('the level monitor shows a breach, and still shows it after a restart', asy
   await importCalibration(page);
   await page.getByTestId('calibration-save').click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await openLevelMonitor(page);
+  await openTool(page, 'levelMonitor');
   await setLimit(page, '96');
   await page.getByTestId('start-stop').click();
   await expect(page.getByTestId('monitor-laeq')).toHaveText('94.0');
@@ -39,14 +35,14 @@ test('the level monitor shows a breach, and still shows it after a restart', asy
 
 test('without a calibration, the level monitor leads to Calibration', async ({ openApp }) => {
   const page = await openApp();
-  await openLevelMonitor(page);
+  await openTool(page, 'levelMonitor');
   await page.getByRole('button', { name: 'Calibrate to use a limit' }).click();
   await expect(page.getByTestId('calibration-import')).toBeVisible();
 });
 
 test('a finished level log is exported and deleted', async ({ openApp }) => {
   const page = await openApp();
-  await openLevelMonitor(page);
+  await openTool(page, 'levelMonitor');
   await page.getByTestId('start-stop').click();
   await expect(page.getByTestId('monitor-coverage')).toHaveText(/^0:(0[3-9]|[1-5]\d) of/);
   await page.getByTestId('monitor-finish').click();

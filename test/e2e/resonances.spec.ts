@@ -1,6 +1,7 @@
 import { mixSignals } from '../support/signals';
 import { createMicrophoneNoise, createMicrophoneTone, expect, test } from './support/app';
 import { installOutputProbe, readOutputLevelDbfs } from './support/generator';
+import { openTool } from './support/navigation';
 
 /** Opens Resonances and starts it on pink noise with a 2.5 kHz ring and a 50 Hz hum. */
 async function openResonances(openApp) {
@@ -10,8 +11,7 @@ async function openResonances(openApp) {
     createMicrophoneNoise(-45),
   );
   const page = await openApp({ microphone, initScript: installOutputProbe });
-  await page.getByTestId('tab-tools').click();
-  await page.getByText('Resonances', { exact: true }).click();
+  await openTool(page, 'resonances');
   await page.getByTestId('start-stop').click();
   return page;
 }

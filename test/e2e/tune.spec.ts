@@ -5,13 +5,9 @@ import { MICROPHONE_RATE_HZ } from './support/browser';
 import { pickTextFile } from './support/calibration';
 import { readDownload } from './support/downloads';
 import { readStoredFixture } from './support/fixtures';
+import { openTool } from './support/navigation';
 import { storeDocuments } from './support/references';
 import { countPdfPages, printReport, recordPrinting } from './support/tuning';
-
-async function openTune(page) {
-  await page.getByRole('tab', { name: 'Tools' }).click();
-  await page.getByText('Tune', { exact: true }).click();
-}
 
 test('a job goes through all five steps and survives a restart', async ({ openApp }) => {
   const speaker = { filters: [{ frequencyHz: 500, gainDb: 8, q: 2 }] };
@@ -24,7 +20,7 @@ test('a job goes through all five steps and survives a restart', async ({ openAp
     initScript: recordPrinting,
     viewport: { width: 320, height: 568 },
   });
-  await openTune(page);
+  await openTool(page, 'tune');
 
   await test.step('measure', async () => {
     await page.getByRole('radio', { name: 'Both' }).click();
@@ -90,7 +86,7 @@ test('three sides with 31 faders and the longest notes print on one page', async
     notes: `${'W'.repeat(29)}\n`.repeat(20),
   };
   const page = await openApp({ initScript: recordPrinting });
-  await openTune(page);
+  await openTool(page, 'tune');
   await storeDocuments(page, { 'tuning-job': JSON.stringify(job) });
 
   const { reportPage, fontFamilies } = await printReport(page);
