@@ -13,9 +13,13 @@ import {
 import { importCalibration } from './support/calibration';
 import { readStoredFixture, storeReferenceFixture } from './support/fixtures';
 
+const EMPTY_SCRIPT = ';';
+
 async function expectNoViolations(page, screenName) {
+  // Evaluating axe's source takes as long as an analysis, so it is injected once per page load.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? EMPTY_SCRIPT : undefined;
   // Legacy mode runs in the page itself. The default opens a blank page for each analysis.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();

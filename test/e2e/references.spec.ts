@@ -74,3 +74,13 @@ test('the 51st reference keeps its data while the user deletes another', async (
   const [, levelText] = splitCsv(bytes).find(([frequency]) => frequency === '1000.00');
   expect(Number(levelText)).toBeCloseTo(-20, 0);
 });
+
+test('references that do not fit the legend are toggled in a sheet', async ({ openApp }) => {
+  const page = await openApp();
+  await storeDocuments(page, createNumberedReferenceDocuments(9));
+  await page.getByRole('button', { name: /^Curves: \+\d$/ }).click();
+  const entries = page.getByRole('dialog').getByRole('checkbox');
+  await expect(entries).toHaveCount(9);
+  await entries.last().click();
+  await expect(entries.last()).not.toBeChecked();
+});
