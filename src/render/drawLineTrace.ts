@@ -6,17 +6,24 @@ import { drawPolyline, fillArea } from './paths';
 import { getLevelY, type PlotFrame, type PlotTrace } from './scene';
 import { getToleranceHeight, LINE_WIDTHS, TOLERANCE_OPACITY } from './traceStyles';
 
-function createPoints(frame: PlotFrame, { curve }: PlotTrace): Point[] {
-  const layout = getColumnLayout(curve, frame.frequencyAxis, frame.area.width);
+function createPoints(frame: PlotFrame, { curve, style }: PlotTrace): Point[] {
+  // Drawing costs per segment, and there may be many traces beside the live one.
+  const columnWidth = style === 'live' ? 1 : 2;
+  const layout = getColumnLayout(curve, frame.frequencyAxis, frame.area.width / columnWidth);
   const levelsDb = computeColumnLevelsDb(curve, layout);
   return Array.from(layout.positions, (position, index) => ({
-    x: frame.area.x + position,
+    x: frame.area.x + position * columnWidth,
     y: getLevelY(frame, levelsDb[index]),
   }));
 }
 
-/** Draws a trace whose values are FFT bins or arbitrary points. */
-export function drawLineTrace(painter: Painter, frame: PlotFrame, trace: PlotTrace): void {
+/** Draws a trace whose values are FFT bins or arbitrary points. `isFilled` shades a live one. */
+export function drawLineTrace(
+  painter: Painter,
+  frame: PlotFrame,
+  trace: PlotTrace,
+  isFilled: boolean,
+): void {
   const { area } = frame;
   const color = getTraceColor(painter.theme, trace.color);
   const points = createPoints(frame, trace);
@@ -32,7 +39,7 @@ export function drawLineTrace(painter: Painter, frame: PlotFrame, trace: PlotTra
     );
     return;
   }
-  if (trace.style === 'live' && !painter.isVideoFrame) {
+  if (trace.style === 'live' && isFilled) {
     painter.drawWithGradient(area, [`${color}70`, `${color}14`], (paint) => {
       // The line covers the fill's edge, whose anti-aliasing would double the cost.
       paint.setAntiAlias(false);

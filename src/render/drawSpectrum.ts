@@ -18,12 +18,6 @@ import {
 const CURSOR_LABEL_OFFSET = 42;
 const DRAWING_ORDER = ['hold', 'live', 'tolerance', 'line'] as const;
 
-function drawTrace(painter: Painter, frame: PlotFrame, trace: PlotTrace): void {
-  const { grid } = trace.curve;
-  if (grid.kind === 'bands') drawBandTrace(painter, frame, trace, grid.bands);
-  else drawLineTrace(painter, frame, trace);
-}
-
 function drawCursor(painter: Painter, frame: PlotFrame, scene: SpectrumScene): void {
   const { area, frequencyAxis } = frame;
   const reading = readCursor(scene, painter.locale);
@@ -45,6 +39,14 @@ export function drawSpectrum(painter: Painter, bounds: Rect, scene: SpectrumScen
   const { frequencyAxis, levelAxis, bands } = scene;
   const frame: PlotFrame = { area: getPlotArea(bounds), frequencyAxis, levelAxis };
   const view = [frequencyAxis, levelAxis, bounds.x, bounds.y, bounds.width, bounds.height];
+  // The shading costs as much as all lines together, and is only in the way of a comparison.
+  const isFilled = !painter.isVideoFrame && scene.traces.every(({ style }) => style !== 'line');
+
+  function drawTrace(target: Painter, trace: PlotTrace): void {
+    const { grid } = trace.curve;
+    if (grid.kind === 'bands') drawBandTrace(target, frame, trace, grid.bands);
+    else drawLineTrace(target, frame, trace, isFilled);
+  }
 
   drawCachedLayer(painter, 'axes', [...view, bands], (layer) => drawAxes(layer, frame, bands));
   painter.drawClipped(frame.area, () => {
@@ -52,11 +54,11 @@ export function drawSpectrum(painter: Painter, bounds: Rect, scene: SpectrumScen
       scene.traces.filter((trace) => trace.style === style),
     )) {
       if (trace.style === 'live' || trace.style === 'hold') {
-        drawTrace(painter, frame, trace);
+        drawTrace(painter, trace);
       } else {
         const dependencies = [...view, trace.curve, trace.color, trace.style, trace.fadedBands];
         drawCachedLayer(painter, `trace-${trace.id}`, dependencies, (layer) =>
-          drawTrace(layer, frame, trace),
+          drawTrace(layer, trace),
         );
       }
     }
