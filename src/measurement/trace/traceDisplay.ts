@@ -41,7 +41,7 @@ export class TraceDisplay {
     const newestScale = hopFraction / totalWeight;
     const isSubframe = hopFraction > 0;
     const binCount = powers.length;
-    let highestBin = firstPeakBin;
+    this.highestBin = firstPeakBin;
     let highestPower = 0;
     // One loop for all stages, because on Hermes array accesses dominate the cost.
     for (let bin = 0; bin < binCount; bin++) {
@@ -52,10 +52,9 @@ export class TraceDisplay {
       if (power > holdPowers[bin]) holdPowers[bin] = power;
       if (power > highestPower && bin >= firstPeakBin && bin <= lastPeakBin) {
         highestPower = power;
-        highestBin = bin;
+        this.highestBin = bin;
       }
     }
-    this.highestBin = highestBin;
     this.newestPowers = newestPowers;
     this.scales[0] = sumScale;
     this.scales[1] = newestScale;
