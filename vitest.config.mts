@@ -5,6 +5,10 @@ export default defineConfig({
   test: {
     include: ['{src,modules,tools,bench,test/stand-ins}/**/*.test.ts'],
     setupFiles: ['test/support/matchers.ts'],
+    // Shared workers compile the FFT kernel once, instead of once per file.
+    isolate: false,
+    pool: 'threads',
+    maxWorkers: '100%',
     testTimeout: 120_000,
   },
 });
