@@ -8,7 +8,7 @@ import {
   runPowerPass32,
   runPowerPass64,
 } from './fftPasses.generated';
-import { getWindowPolynomial, type WindowName } from './windows';
+import { getWindow, type WindowName } from './windows';
 
 /** Writes 4|X[k]|²/(Σw)² of the windowed `samples[offset…offset + size)` for k = 0…size/2. */
 export type PowerTransform = (samples: Float32Array, offset: number, powers: Float32Array) => void;
@@ -23,7 +23,6 @@ export type RealTransform = (
 const FIRST_PASSES = { 32: runFirstPass32, 64: runFirstPass64, 128: runFirstPass128 };
 const MIDDLE_PASSES = { 8: runMiddlePass8, 16: runMiddlePass16, 32: runMiddlePass32 };
 const POWER_PASSES = { 32: runPowerPass32, 64: runPowerPass64 };
-const RECTANGULAR_WINDOW = Float64Array.of(1, 0, 0, 0, 0);
 
 /** Radices of the passes before the last one, by the transform length that they reach. */
 const LEADING_RADICES: Partial<Record<number, [32 | 64 | 128, ...(8 | 16 | 32)[]]>> = {
@@ -63,16 +62,29 @@ function createPassOutput(size: number, length: number): PassOutput {
   };
 }
 
-/** Returns a function that applies the window and runs all passes but the last. */
+/** `taper` in the order in which the first pass reads it: column by column. */
+function transposeTaper(taper: Float32Array, radix: number): Float32Array {
+  const size = taper.length;
+  const columnCount = size / radix;
+  const transposed = new Float32Array(size);
+  for (let column = 0, target = 0; column < columnCount; column++) {
+    for (let source = column; source < size; source += columnCount)
+      transposed[target++] = taper[source];
+  }
+  return transposed;
+}
+
+/** Returns a function that applies `taper` and runs all passes but the last. */
 function createLeadingPasses(
-  size: number,
-  windowPolynomial: Float64Array,
+  taper: Float32Array,
   lastRadix: number,
 ): (samples: Float32Array, offset: number) => PassOutput {
+  const size = taper.length;
   const radices = LEADING_RADICES[size / lastRadix];
   if (!radices)
     throw new RangeError(`FFT size must be a power of 2 from 1024 to 262144, got ${size}`);
   const [firstRadix, ...middleRadices] = radices;
+  const transposedTaper = transposeTaper(taper, firstRadix);
   const runFirstPass = FIRST_PASSES[firstRadix];
   const middlePasses = middleRadices.map((radix) => MIDDLE_PASSES[radix]);
   let reachedLength = 1;
@@ -83,7 +95,7 @@ function createLeadingPasses(
     runFirstPass(
       samples,
       offset,
-      windowPolynomial,
+      transposedTaper,
       output.real,
       output.imaginary,
       output.pitch,
@@ -112,11 +124,7 @@ export function createPowerTransform(windowName: WindowName, size: number): Powe
   // Radix 64 pays only where it saves a whole pass.
   const lastRadix = size === 4096 || size === 8192 ? 64 : 32;
   const runPowerPass = POWER_PASSES[lastRadix];
-  const runLeadingPasses = createLeadingPasses(
-    size,
-    getWindowPolynomial(windowName, size),
-    lastRadix,
-  );
+  const runLeadingPasses = createLeadingPasses(getWindow(windowName, size), lastRadix);
   return (samples, offset, powers) => {
     const { real, imaginary, pitch, length } = runLeadingPasses(samples, offset);
     runPowerPass(real, imaginary, pitch, length, powers);
@@ -125,7 +133,7 @@ export function createPowerTransform(windowName: WindowName, size: number): Powe
 
 export function createRealTransform(size: number): RealTransform {
   const lastRadix = size === 4096 ? 16 : 32;
-  const runLeadingPasses = createLeadingPasses(size, RECTANGULAR_WINDOW, lastRadix);
+  const runLeadingPasses = createLeadingPasses(new Float32Array(size).fill(1), lastRadix);
   return (samples, real, imaginary) => {
     const input = runLeadingPasses(samples, 0);
     MIDDLE_PASSES[lastRadix](

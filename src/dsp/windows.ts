@@ -8,23 +8,30 @@ const COSINE_COEFFICIENTS: Record<WindowName, readonly number[]> = {
   blackman: [0.42, 0.5, 0.08],
 };
 
-/**
- * The periodic window as coefficients of 1, c, …, c⁴ with c = cos(2πn/size).
- * It is scaled to Σw = 2, so that |X|² of a full-scale sine on a bin is 1.
- */
-export function getWindowPolynomial(name: WindowName, size: number): Float64Array {
+function createWindow(name: WindowName, size: number): Float32Array {
   const [a0, a1, a2 = 0, a3 = 0, a4 = 0] = COSINE_COEFFICIENTS[name];
-  const polynomial = Float64Array.of(a0 - a2 + a4, 3 * a3 - a1, 2 * a2 - 8 * a4, -4 * a3, 8 * a4);
-  return polynomial.map((coefficient) => (2 * coefficient) / (size * a0));
+  const scale = 2 / (size * a0);
+  const centerIndex = size / 2;
+  const values = new Float32Array(size);
+  for (let distance = 0; distance <= centerIndex; distance++) {
+    const cos1 = Math.cos((Math.PI * distance) / centerIndex);
+    const cos2 = 2 * cos1 * cos1 - 1;
+    const cos3 = 2 * cos1 * cos2 - cos1;
+    const cos4 = 2 * cos2 * cos2 - 1;
+    const value = scale * (a0 + a1 * cos1 + a2 * cos2 + a3 * cos3 + a4 * cos4);
+    values[centerIndex - distance] = value;
+    values[(centerIndex + distance) % size] = value;
+  }
+  return values;
 }
 
-export function createWindow(name: WindowName, size: number): Float32Array {
-  const [p0, p1, p2, p3, p4] = getWindowPolynomial(name, size);
-  const values = new Float32Array(size);
-  for (let index = 0; index < size; index++) {
-    const c = Math.cos((2 * Math.PI * index) / size);
-    values[index] = p0 + c * (p1 + c * (p2 + c * (p3 + c * p4)));
-  }
+const windows = new Map<string, Float32Array>();
+
+/** Periodic window scaled to Σw = 2, so that |X|² of a full-scale sine on a bin is 1. Shared. */
+export function getWindow(name: WindowName, size: number): Float32Array {
+  const key = `${name}-${size}`;
+  const values = windows.get(key) ?? createWindow(name, size);
+  windows.set(key, values);
   return values;
 }
 

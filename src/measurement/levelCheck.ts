@@ -1,6 +1,6 @@
 import { convertDbToPower, convertPowerToDb } from '../dsp/decibels';
 import type { SampleHistory } from '../dsp/sampleHistory';
-import { createWindow, getNoiseBandwidthBins } from '../dsp/windows';
+import { getNoiseBandwidthBins, getWindow } from '../dsp/windows';
 import type { SpectrumFrame } from './frameReader';
 import { EMPTY_READINGS, type CheckResult } from './readings';
 import type { EngineSettings } from './settings';
@@ -54,7 +54,7 @@ export class LevelCheck {
     this.squaredHistory = squaredHistory;
     this.startIndex = squaredHistory.endIndex;
 
-    const taper = createWindow(windowName, fftSize);
+    const taper = getWindow(windowName, fftSize).slice();
     this.meterScale = 2 / sumProducts(taper, 0, taper);
     for (let index = 0; index < fftSize; index++) taper[index] *= taper[index];
     this.sampleWeights = taper;

@@ -18,11 +18,6 @@ export function formatValue({ name, sign }: Value): string {
   return sign < 0 ? `-${name}` : name;
 }
 
-/** Rounding makes cos(x) and sin(π/2 − x) the same constant, on every JavaScript engine. */
-export function formatConstant(value: number): string {
-  return value.toFixed(12);
-}
-
 interface Operation {
   name: string;
   expression: string;
@@ -47,7 +42,8 @@ export class ExpressionGraph {
   }
 
   scale(value: Value, factor: number): Value {
-    const magnitude = Number(formatConstant(Math.abs(factor)));
+    // Rounding makes cos(x) and sin(π/2 − x) the same constant.
+    const magnitude = Number(Math.abs(factor).toFixed(12));
     if (value.sign === 0 || magnitude === 0) return ZERO;
     const name =
       magnitude === 1 ? value.name : this.defineOperation(value.name, '*', String(magnitude));

@@ -1,17 +1,9 @@
 // Generates the passes of a real-input Stockham FFT. On Hermes a typed-array access costs as much as
-// several multiplications, so the passes are few and wide, and compute their twiddle factors
-// and the window by recurrences instead of reading tables.
+// several multiplications, so the passes are few and wide, and compute their twiddle factors.
 //
 // Between passes the data is `columnCount` transforms of real subsequences, each `length` long and
 // stored as its bins 0…length/2. Bin k of column m is at the index k·pitch + m.
-import {
-  createValue,
-  ExpressionGraph,
-  formatConstant,
-  formatValue,
-  negateValue,
-  ZERO,
-} from './expressionGraph';
+import { createValue, ExpressionGraph, formatValue, negateValue, ZERO } from './expressionGraph';
 import { buildTransform, type Complex } from './splitRadix';
 
 const MAX_LINE_LENGTH = 110;
@@ -46,41 +38,14 @@ function buildCodelet(
   };
 }
 
-/** Declares `cosine` and `sine` of an angle that starts at 0. ADVANCE_ANGLE adds `step` to it. */
-function formatAngleDeclaration(step: string): string {
-  return `const stepCosine = Math.cos(${step}), stepSine = Math.sin(${step});
-  let cosine = 1, sine = 0;`;
-}
-
-const ADVANCE_ANGLE = `const nextSine = sine * stepCosine + cosine * stepSine;
-    cosine = cosine * stepCosine - sine * stepSine; sine = nextSine;`;
-
-/** Declares the cosine and sine of `row` times the angle, by the Chebyshev recurrence. */
+/** Declares cos(row·angle) and sin(row·angle) by the Chebyshev recurrence. */
 function listTwiddleStatements(row: number): string[] {
   if (row === 0) return ['const c0 = 1, s0 = 0;'];
-  if (row === 1) return ['const c1 = cosine, s1 = sine, twoC1 = 2 * cosine;'];
+  if (row === 1)
+    return ['const c1 = Math.cos(bin * angle), s1 = Math.sin(bin * angle), twoC1 = 2 * c1;'];
   return ['c', 's'].map(
     (name) => `const ${name}${row} = twoC1 * ${name}${row - 1} - ${name}${row - 2};`,
   );
-}
-
-/** Loads a sample times the window, a polynomial in a cosine that changes sign after half the rows. */
-function listWindowedLoadStatements(row: number, radix: number): string[] {
-  const sample = row === 0 ? 'samples[source]' : 'samples[(source += columnCount)]';
-  const pair = row % (radix / 2);
-  if (row !== pair) return [`const x${row} = (even${pair} - odd${pair}) * ${sample};`];
-  const rowAngle = (2 * Math.PI) / radix;
-  const firstCosines = [
-    'cosine',
-    `cosine * ${formatConstant(Math.cos(rowAngle))} - sine * ${formatConstant(Math.sin(rowAngle))}`,
-  ];
-  const cosine =
-    firstCosines[row] ?? `c${row - 1} * ${formatConstant(2 * Math.cos(rowAngle))} - c${row - 2}`;
-  return [
-    `const c${row} = ${cosine}, q${row} = c${row} * c${row};`,
-    `const even${row} = p0 + q${row} * (p2 + q${row} * p4), odd${row} = c${row} * (p1 + q${row} * p3);`,
-    `const x${row} = (even${row} + odd${row}) * ${sample};`,
-  ];
 }
 
 function listRotatedLoadStatements(row: number, stride: string): string[] {
@@ -114,20 +79,19 @@ function formatPowerStore(index: string, { real, imaginary }: Complex): string {
 
 function generateFirstPass(radix: number): string {
   const { statements, outputs } = buildCodelet(radix, true);
-  const loads = listIndices(radix).flatMap((row) => listWindowedLoadStatements(row, radix));
+  const loads = listIndices(radix).map((row) =>
+    row === 0
+      ? 'const x0 = taper[tap] * samples[source];'
+      : `const x${row} = taper[(tap += 1)] * samples[(source += columnCount)];`,
+  );
   const stores = outputs.map((output, row) =>
     formatComplexStore(row === 0 ? 'target' : '(target += outPitch)', output),
   );
-  return `export function runFirstPass${radix}(samples: Float32Array, offset: number, polynomial: Float64Array,
+  return `export function runFirstPass${radix}(samples: Float32Array, offset: number, taper: Float32Array,
   outReal: Float32Array, outImaginary: Float32Array, outPitch: number, columnCount: number): void {
-  const ${listIndices(5)
-    .map((power) => `p${power} = +polynomial[${power}]`)
-    .join(', ')};
-  ${formatAngleDeclaration(`Math.PI / (${radix / 2} * columnCount)`)}
   for (let column = 0; column < columnCount; column++) {
-    let source = offset + column, target = column;
+    let source = offset + column, tap = ${radix} * column, target = column;
 ${formatStatements([...loads, ...statements, ...stores], 4)}
-    ${ADVANCE_ANGLE}
   }
 }`;
 }
@@ -138,8 +102,7 @@ function generateMiddlePass(radix: number): string {
   const stores = listMirroredStoreStatements(outputs, formatComplexStore);
   return `export function runMiddlePass${radix}(real: Float32Array, imaginary: Float32Array, pitch: number, length: number,
   outReal: Float32Array, outImaginary: Float32Array, outPitch: number, columnCount: number): void {
-  const stride = length * outPitch;
-  ${formatAngleDeclaration(`Math.PI / (${radix / 2} * length)`)}
+  const angle = (2 * Math.PI) / (${radix} * length), stride = length * outPitch;
   for (let bin = 0; bin <= length / 2; bin++) {
     const mirrorDistance = 2 * bin * outPitch;
 ${formatStatements(listIndices(radix).flatMap(listTwiddleStatements), 4)}
@@ -147,7 +110,6 @@ ${formatStatements(listIndices(radix).flatMap(listTwiddleStatements), 4)}
       let source = bin * pitch + column, target = bin * outPitch + column;
 ${formatStatements([...loads, ...statements, ...stores], 6)}
     }
-    ${ADVANCE_ANGLE}
   }
 }`;
 }
@@ -161,13 +123,11 @@ function generatePowerPass(radix: number): string {
   const stores = listMirroredStoreStatements(outputs, formatPowerStore);
   return `export function runPowerPass${radix}(real: Float32Array, imaginary: Float32Array, pitch: number, length: number,
   powers: Float32Array): void {
-  const stride = length;
-  ${formatAngleDeclaration(`Math.PI / (${radix / 2} * length)`)}
+  const angle = (2 * Math.PI) / (${radix} * length), stride = length;
   for (let bin = 0; bin <= length / 2; bin++) {
     const mirrorDistance = 2 * bin;
     let source = bin * pitch, target = bin;
 ${formatStatements([...loads, ...statements, ...stores], 4)}
-    ${ADVANCE_ANGLE}
   }
 }`;
 }
