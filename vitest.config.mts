@@ -9,6 +9,7 @@ export default defineConfig({
     isolate: false,
     pool: 'threads',
     maxWorkers: '100%',
+    silent: 'passed-only',
     testTimeout: 120_000,
   },
 });

@@ -1,8 +1,10 @@
 import type { SkImage, SkSurface } from '@shopify/react-native-skia';
 
+import type { SlicedTask } from '../dsp/slicedTask';
 import type { Size } from './geometry';
 import { LayerCache } from './layerCache';
 import { Painter, type Drawing, type PainterOptions } from './painter';
+import { recordPicture } from './pictures';
 
 /** Skia's ColorType.RGBA_8888 and AlphaType.Opaque. Only its types can be imported below ui/. */
 export const OPAQUE_RGBA_FORMAT = { colorType: 4, alphaType: 1 };
@@ -35,6 +37,12 @@ export class OffscreenCanvas {
     this.layerCache.disposeUnusedLayers();
   }
 
+  /** As `draw`, after as many runs without pixels as `drawing` needs to become complete. */
+  *drawCompletely(drawing: Drawing): SlicedTask<void> {
+    while (!this.runWithoutPixels(drawing)) yield 0;
+    this.draw(drawing);
+  }
+
   encodePng(): Uint8Array {
     return this.readSnapshot((image) => image.encodeToBytes());
   }
@@ -54,6 +62,16 @@ export class OffscreenCanvas {
   dispose(): void {
     this.layerCache.dispose();
     this.surface.dispose();
+  }
+
+  /** Returns whether the drawing was complete. */
+  private runWithoutPixels(drawing: Drawing): boolean {
+    let isComplete = true;
+    recordPicture(this.painter.options, (painter) => {
+      drawing(painter, { x: 0, y: 0, ...this.size });
+      isComplete = painter.isDrawingComplete;
+    }).dispose();
+    return isComplete;
   }
 
   private readSnapshot<Result>(read: (image: SkImage) => Result): Result {

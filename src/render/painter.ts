@@ -45,6 +45,8 @@ export class Painter {
   readonly skia: SkiaApi;
   readonly theme: Theme;
   readonly locale: Locale;
+  /** Cleared by a drawing that ran out of its time budget, and continues in its next run. */
+  isDrawingComplete = true;
   private readonly resources: SkiaResources;
 
   constructor(canvas: SkCanvas, options: PainterOptions) {

@@ -32,7 +32,7 @@ function isInRange(value: number, { min, max }: Range): boolean {
 export class SpectrogramStore implements LiveView {
   /** For images and video. */
   readonly drawing: Drawing = (painter, bounds) => {
-    drawSpectrogram(
+    painter.isDrawingComplete = drawSpectrogram(
       painter,
       bounds,
       this.getScene(),

@@ -3,7 +3,7 @@ import type { Size } from '../geometry';
 import { OffscreenCanvas } from '../offscreenCanvas';
 import type { Drawing, PainterOptions } from '../painter';
 
-/** Draws in one slice and encodes in the next. `size` is in points. */
+/** Draws and encodes in separate slices. `size` is in points. */
 export function* renderPng(
   drawing: Drawing,
   size: Size,
@@ -12,7 +12,7 @@ export function* renderPng(
 ): SlicedTask<Uint8Array> {
   const canvas = new OffscreenCanvas(size, pixelRatio, options);
   try {
-    canvas.draw(drawing);
+    yield* canvas.drawCompletely(drawing);
     yield 0.5;
     return canvas.encodePng();
   } finally {

@@ -40,7 +40,8 @@ function getColumnX(hz, axis) {
 }
 
 function listClickIntervalsSeconds(spectrogram, size = PORTRAIT, drawing = spectrogram.drawing) {
-  const getPixel = renderPixels(graphics, size, drawing);
+  const isSingleFrame = drawing === spectrogram.screenDrawing;
+  const getPixel = renderPixels(graphics, size, drawing, { isSingleFrame });
   const { height } = getSpectrogramArea({ x: 0, y: 0, ...size });
   const { min, max } = spectrogram.getScene().ageAxis;
   const centers = findBrightCenters(height, (y) => getPixel(250, y));

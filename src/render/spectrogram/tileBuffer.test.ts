@@ -13,7 +13,8 @@ async function createFilledBuffer({ frameMs = 0 } = {}) {
   const { spectrogram, platform } = await createRunningStores(noise);
   const { recording, style } = spectrogram.getScene();
   const options = { history: recording.history, style, columnCount: 100, lineSamples: 16384 };
-  const buffer = new TileBuffer({ frameMs, firstFrameMs: Infinity });
+  const buffer = new TileBuffer(frameMs);
+  while (!buffer.updateTiles(options, TIME_RANGE).isComplete);
   const { tileSet } = buffer.updateTiles(options, TIME_RANGE);
   return { buffer, options, tileSet, audio: platform.audio };
 }
@@ -28,7 +29,7 @@ test('rows that arrive frame by frame give the same pixels as one pass', async (
     audio.pushSamples(block);
     buffer.updateTiles(options, TIME_RANGE);
   }
-  const expected = new TileBuffer({ frameMs: Infinity }).updateTiles(options, TIME_RANGE).tileSet;
+  const expected = new TileBuffer(Infinity).updateTiles(options, TIME_RANGE).tileSet;
   expect(tileSet.tiles.get(0).pixels).toEqual(expected.tiles.get(0).pixels);
 });
 

@@ -13,11 +13,6 @@ export interface TileUpdate {
   isComplete: boolean;
 }
 
-interface Budget {
-  frameMs?: number;
-  firstFrameMs?: number;
-}
-
 /** False when the set would show another input, weighting or unit than the requested one. */
 function hasSameLevels(tileSet: TileSet, { history, style }: TileSetOptions): boolean {
   return tileSet.history === history && tileSet.style.levelScale === style.levelScale;
@@ -32,16 +27,14 @@ export class TileBuffer {
   private front: TileSet | null = null;
   private back: TileSet | null = null;
   private readonly frameBudgetMs: number;
-  private readonly firstFrameBudgetMs: number;
 
-  constructor({ frameMs = FRAME_BUDGET_MS, firstFrameMs = frameMs }: Budget = {}) {
-    this.frameBudgetMs = frameMs;
-    this.firstFrameBudgetMs = firstFrameMs;
+  constructor(frameBudgetMs = FRAME_BUDGET_MS) {
+    this.frameBudgetMs = frameBudgetMs;
   }
 
   updateTiles(options: TileSetOptions, timeRange: Range): TileUpdate {
     const startMs = Date.now();
-    const budgetMs = this.front ? this.frameBudgetMs : this.firstFrameBudgetMs;
+    const budgetMs = this.frameBudgetMs;
     let tileSet =
       this.front && hasSameLevels(this.front, options) ? this.front : new TileSet(options);
     if (tileSet.hasOptions(options)) {
@@ -67,10 +60,9 @@ export class TileBuffer {
 
 const exportBuffers = new WeakMap<LayerCache, TileBuffer>();
 
-/** The tiles of the image or video that owns `layerCache`. Its first frame is always complete. */
+/** The tiles of the image or video that owns `layerCache`. */
 export function getExportTileBuffer(layerCache: LayerCache | undefined): TileBuffer {
-  const buffer =
-    (layerCache && exportBuffers.get(layerCache)) ?? new TileBuffer({ firstFrameMs: Infinity });
+  const buffer = (layerCache && exportBuffers.get(layerCache)) ?? new TileBuffer();
   if (layerCache) exportBuffers.set(layerCache, buffer);
   return buffer;
 }
