@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { loadNodeGraphics } from '../../../test/stand-ins/nodeGraphics';
 import { createPinkNoise } from '../../../test/support/signals';
 import { createRunningStores } from '../../../test/support/stores';
+import { completeTask } from '../../dsp/slicedTask';
 import { OffscreenCanvas } from '../../render/offscreenCanvas';
 import { FrameRenderer } from './frameRenderer';
 
@@ -13,10 +14,16 @@ const SIZE = { width: 360, height: 400 };
 async function renderFrameAndImage(view) {
   const stores = await createRunningStores(createPinkNoise({ seconds: 12 }));
   const options = { graphics, theme: stores.settings.theme, locale: stores.settings.locale };
-  const frames = new FrameRenderer(stores[view].drawing, SIZE, options);
+  let isFrameComplete = false;
+  const drawFrame = (painter, bounds) => {
+    stores[view].drawing(painter, bounds);
+    isFrameComplete = painter.isDrawingComplete;
+  };
+  const frames = new FrameRenderer(drawFrame, SIZE, options);
   const canvas = new OffscreenCanvas(SIZE, 2, options);
   onTestFinished(() => [frames, canvas].forEach((owner) => owner.dispose()));
-  canvas.draw(stores[view].drawing);
+  completeTask(canvas.drawCompletely(stores[view].drawing));
+  while (!isFrameComplete) frames.renderPixels();
   return { frame: frames.renderPixels(), image: canvas.readRgbaPixels() };
 }
 
