@@ -13,6 +13,8 @@ import { MAX_LINK_WIDTH, SpectrogramLink } from './SpectrogramLink';
 
 /** The strip's padding and gaps, and the input button at its narrowest. */
 const RESERVED_WIDTH = 2 * SPACING.md + 2 * SPACING.sm + MIN_TOUCH_SIZE;
+/** Share of the window that the input's name may take from the tiles beside it. */
+const INPUT_WIDTH_SHARE = 0.16;
 
 /** When the badges need more room, the input's name gives way first, then the link's label. */
 const StatusStrip = observer(function StatusStrip() {
@@ -34,7 +36,7 @@ const StatusStrip = observer(function StatusStrip() {
 
 /** The status strip and the tiles. */
 export function AnalyzerHeader(): ReactNode {
-  const { isExtraWide } = useWindowLayout();
+  const { width, isExtraWide } = useWindowLayout();
   if (isExtraWide) {
     return (
       <View style={styles.wideHeader}>
@@ -42,7 +44,7 @@ export function AnalyzerHeader(): ReactNode {
           <Readouts />
         </View>
         <View style={styles.statusColumn}>
-          <View style={styles.input}>
+          <View style={{ maxWidth: INPUT_WIDTH_SHARE * width }}>
             <InputButton />
           </View>
           <MeasurementBadges />
@@ -70,5 +72,4 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1, paddingTop: SPACING.xs },
   statusColumn: { alignItems: 'flex-end', marginVertical: -6 },
-  input: { maxWidth: 130 },
 });
