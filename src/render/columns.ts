@@ -7,7 +7,7 @@ import {
 } from '../measurement/curve';
 import { getAxisFraction, getAxisValue, type Axis } from './axis';
 
-/** A curve's values grouped by the column, one point wide, that they are drawn in. */
+/** A curve's values grouped by the column that they are drawn in. Lengths are in column widths. */
 export interface ColumnLayout {
   /** Distance of each group from the axis's left end. A lone value keeps its exact position. */
   positions: Float32Array;

@@ -34,7 +34,6 @@ export class TileBuffer {
 
   updateTiles(options: TileSetOptions, timeRange: Range): TileUpdate {
     const startMs = Date.now();
-    const budgetMs = this.frameBudgetMs;
     let tileSet =
       this.front && hasSameLevels(this.front, options) ? this.front : new TileSet(options);
     if (tileSet.hasOptions(options)) {
@@ -44,7 +43,7 @@ export class TileBuffer {
         this.back?.lineSamples === options.lineSamples ? this.back : new TileSet(options);
       const isBackComplete = back.updateTiles(
         timeRange,
-        startMs + BACK_SET_BUDGET_SHARE * budgetMs,
+        startMs + BACK_SET_BUDGET_SHARE * this.frameBudgetMs,
       );
       if (isBackComplete) tileSet = back;
       this.back = isBackComplete ? null : back;
@@ -53,7 +52,7 @@ export class TileBuffer {
 
     // After zooming out in time, the front set would need too many of its short tiles.
     const canExtend = tileSet.lineSamples >= options.lineSamples;
-    const hasAllRows = canExtend && tileSet.updateTiles(timeRange, startMs + budgetMs);
+    const hasAllRows = canExtend && tileSet.updateTiles(timeRange, startMs + this.frameBudgetMs);
     return { tileSet, isComplete: hasAllRows && tileSet.hasOptions(options) };
   }
 }
